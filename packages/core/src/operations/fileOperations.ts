@@ -9,7 +9,7 @@ import { listFullPage } from '../s3/pagination'
 import { downloadObject } from '../transfers/download'
 import { abortUpload } from '../transfers/multipartUpload'
 import type { DownloadCheckpoint } from '../transfers/partialDownload'
-import { uploadObject } from '../transfers/upload'
+import { getUploadSize, uploadObject } from '../transfers/upload'
 import { createWithAcl } from './creationAcl'
 import { bucketInputSchema, defineOperation, fileInputSchema } from './definition'
 import { assertUnambiguousKey } from './guards'
@@ -53,11 +53,19 @@ export const uploadFile = defineOperation(
       ? generateUniqueKey(context.crypto, input.key, file.name)
       : input.key
     const { bucket, key } = parseInput(fileInputSchema, { ...input, key: fullKey })
+    const size = await getUploadSize(context.fileSystem, file.path)
     await assertUnambiguousKey(context, { bucket, key })
     await context.assertNoParentFile({ ...context, url: context.endpoint.url, bucket, key })
     const contentType = getUploadMimeType(file, key)
     await createWithAcl(context, { bucket, key, acl }, (aclHeader) =>
-      uploadObject(context, { bucket, key, sourcePath: file.path, contentType, acl: aclHeader }),
+      uploadObject(context, {
+        bucket,
+        key,
+        sourcePath: file.path,
+        size,
+        contentType,
+        acl: aclHeader,
+      }),
     )
     return key
   },

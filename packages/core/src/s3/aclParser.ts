@@ -1,6 +1,7 @@
 import type { HttpResponse } from '../adapters/http'
 import { NoriaError } from '../lib/error'
 import type { Acl, ReportedAcl } from './acl'
+import { isObjectResponse } from './responseChecks'
 import { findChild, findChildren, getChildText, parseRoot, type XmlElement } from './xml'
 
 /** Keyed by the sorted grants to anyone but the owner. */
@@ -20,11 +21,12 @@ function formatGrant(grant: XmlElement, ownerId: string | undefined): string | u
   return userId && userId !== ownerId ? `User:${permission}` : undefined
 }
 
-export function parseAcl({ headers, body }: HttpResponse): ReportedAcl {
+export function parseAcl(response: HttpResponse): ReportedAcl {
+  const { headers, body } = response
   // A server that ignores "?acl" returns the object, whose content may itself be an ACL document.
   const isObjectContent = headers.etag !== undefined && headers['last-modified'] !== undefined
   const root = isObjectContent ? undefined : parseRoot(body, 'AccessControlPolicy')
-  if (!root) throw new NoriaError('acl_unsupported')
+  if (!root) throw new NoriaError(isObjectResponse(response) ? 'acl_unsupported' : 'not_s3')
 
   const ownerId = getChildText(findChild(root, 'Owner'), 'ID')
   const grants = findChildren(findChild(root, 'AccessControlList'), 'Grant').flatMap(

@@ -80,7 +80,7 @@ const CODE_BY_STATUS: Record<number, ErrorCode> = {
   507: 'storage_full',
 }
 
-const REGION_PATTERN = /^[A-Za-z0-9][\w.-]{0,39}$/
+const REGION_PATTERN = /^[A-Za-z0-9][\w-]{0,39}$/
 const S3_CODE_PATTERN = /^[A-Za-z][A-Za-z0-9.]{0,59}$/
 
 type RequestFacts = { region: string; hasAcl: boolean }

@@ -12,10 +12,6 @@ function isHtml(headers: HttpHeaders): boolean {
   return /^text\/html/i.test(headers['content-type'] ?? '')
 }
 
-export function isWebPage({ headers }: HttpResponseHead): boolean {
-  return isHtml(headers) && !hasS3Header(headers)
-}
-
 /** Whether a successful GET or HEAD returned an object. Garage and R2 send no x-amz-* header. */
 export function isObjectResponse({ status, headers }: HttpResponseHead): boolean {
   if (hasS3Header(headers)) return true
@@ -40,17 +36,22 @@ export function assertDeleted(response: HttpResponse): void {
 export function requireUploadEtag(response: HttpResponse): string {
   assertEmptyResponse(response)
   const etag = unquoteEtag(response.headers.etag)
-  if (etag === undefined) throw new NoriaError('incomplete_response')
-  return etag
+  if (etag !== undefined) return etag
+  // A phone can lose all the headers of a response.
+  const wereHeadersLost = Object.keys(response.headers).length === 0
+  throw new NoriaError(
+    wereHeadersLost || hasS3Header(response.headers) ? 'incomplete_response' : 'not_s3',
+  )
 }
 
-/** Returns undefined for a 206 response without a usable Content-Range. */
+/** Returns undefined for a partial response without a usable Content-Range. */
 export function parseObjectHeaders({
   status,
   headers,
 }: HttpResponseHead): ObjectContent | undefined {
   const content = { etag: unquoteEtag(headers.etag), contentType: headers['content-type'] }
-  if (status !== 206) {
+  // rclone answers a range with 200, so Content-Range decides, not the status alone.
+  if (status !== 206 && headers['content-range'] === undefined) {
     const contentLength = headers['content-length']
     return { ...content, size: contentLength === undefined ? undefined : Number(contentLength) }
   }

@@ -28,7 +28,7 @@ type DownloadCall = S3Request & ProgressOption & Pick<DownloadRequest, 'path' | 
 /** Signs and sends requests. All but `sendUnchecked` reject on an error response. */
 export type Transport = {
   sendUnchecked(call: TextCall): Promise<HttpResponse>
-  findResponseError(call: S3Request, response: HttpResponse): NoriaError | undefined
+  mapError(call: S3Request, response: HttpResponse): NoriaError
   sendText(call: TextCall): Promise<HttpResponse>
   uploadFile(call: UploadCall): Promise<HttpResponse>
   downloadFile(call: DownloadCall): Promise<HttpResponse>
@@ -70,18 +70,16 @@ export function createTransport(
     }
   }
 
-  function findResponseError(call: S3Request, response: HttpResponse): NoriaError | undefined {
-    // A server that has already sent 200 reports a late failure as an Error document.
-    const hasSuccessStatus = response.status >= 200 && response.status < 300
-    if (hasSuccessStatus && getRootName(response.body) !== 'Error') return undefined
+  function mapError(call: S3Request, response: HttpResponse): NoriaError {
     const hasAcl = call.acl !== undefined || call.query?.acl !== undefined
     return mapErrorResponse(response, { region: connection.region, hasAcl })
   }
 
   function requireSuccess(call: S3Request, response: HttpResponse): HttpResponse {
-    const error = findResponseError(call, response)
-    if (error) throw error
-    return response
+    // A server that has already sent 200 reports a late failure as an Error document.
+    const hasSuccessStatus = response.status >= 200 && response.status < 300
+    if (hasSuccessStatus && getRootName(response.body) !== 'Error') return response
+    throw mapError(call, response)
   }
 
   function sendUnchecked(call: TextCall): Promise<HttpResponse> {
@@ -93,7 +91,7 @@ export function createTransport(
 
   return {
     sendUnchecked,
-    findResponseError,
+    mapError,
     sendText: async (call) => requireSuccess(call, await sendUnchecked(call)),
     async uploadFile(call) {
       const response = await sendRequest(call, transferMonitor, (request) =>

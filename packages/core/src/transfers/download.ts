@@ -55,7 +55,7 @@ async function acceptWholeBody(
 
 /**
  * Requests the first range, and the others as soon as its headers give the size. Returns undefined
- * if the object cannot be fetched in ranges: it is empty, or has no ETag to pin them to.
+ * if the object cannot be fetched in ranges: it is empty, or they have no ETag or Content-Range.
  */
 function downloadFromFirstRange(attempt: Attempt): Promise<FetchedBody | undefined> {
   return runWithChildController(attempt.signal, async (controller) => {
@@ -68,6 +68,8 @@ function downloadFromFirstRange(attempt: Attempt): Promise<FetchedBody | undefin
     try {
       const { range, size, etag } = await Promise.race([headers, firstBody])
       attempt.progress.setTotalBytes(size ?? 0)
+      // A body of exactly the requested length may be that range, mislabeled as the whole object.
+      if (!range && size === FIRST_RANGE_BYTES) return undefined
       if (!range || !size || range.end === size)
         return await acceptWholeBody(attempt, await firstBody)
       if (range.start !== 0 || range.end > FIRST_RANGE_BYTES)

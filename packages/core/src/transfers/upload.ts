@@ -1,3 +1,4 @@
+import type { FileSystemAdapter } from '../adapters/fileSystem'
 import { hasErrorCode, NoriaError } from '../lib/error'
 import { GIB, MIB } from '../lib/units'
 import type { TransferContext } from './context'
@@ -9,7 +10,7 @@ import { assertSourceUnchanged, getSourceSize, runWithStagedBody, type UploadJob
 const MAX_SINGLE_PUT_BYTES = 5 * MIB
 const MAX_UPLOAD_BYTES = 5 * GIB
 
-type UploadRequest = Omit<UploadJob, 'size' | 'stagingDirectory' | 'progress'>
+type UploadRequest = Omit<UploadJob, 'stagingDirectory' | 'progress'>
 
 /**
  * A server that refuses a PUT may reset the connection while the body is still being sent, which
@@ -54,17 +55,26 @@ async function uploadSinglePut(context: TransferContext, job: UploadJob): Promis
   job.progress.setTransferredBytes(0, job.size)
 }
 
+/** Throws unless `sourcePath` is a readable file within the size limit. */
+export async function getUploadSize(
+  fileSystem: FileSystemAdapter,
+  sourcePath: string,
+): Promise<number> {
+  const size = await getSourceSize(fileSystem, sourcePath)
+  if (size > MAX_UPLOAD_BYTES) throw new NoriaError('file_too_large')
+  return size
+}
+
 export async function uploadObject(
   context: TransferContext,
   request: UploadRequest,
 ): Promise<void> {
-  const size = await getSourceSize(context.fileSystem, request.sourcePath)
-  if (size > MAX_UPLOAD_BYTES) throw new NoriaError('file_too_large')
+  const { size } = request
   const progress = createProgressTracker(context.onProgress)
   progress.setTotalBytes(size)
 
   const upload = size <= MAX_SINGLE_PUT_BYTES ? uploadSinglePut : uploadMultipart
   await context.temporaryFiles.runInDirectory((stagingDirectory) =>
-    upload(context, { ...request, size, stagingDirectory, progress }),
+    upload(context, { ...request, stagingDirectory, progress }),
   )
 }

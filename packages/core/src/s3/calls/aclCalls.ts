@@ -2,7 +2,7 @@ import { hasErrorCode, NoriaError } from '../../lib/error'
 import { KIB } from '../../lib/units'
 import { parseAcl } from '../aclParser'
 import type { ObjectStore } from '../objectStore'
-import { assertEmptyResponse, isWebPage } from '../responseChecks'
+import { assertEmptyResponse } from '../responseChecks'
 import type { Transport } from '../transport'
 
 /** An ACL has at most 100 grants. A longer response is the object, from a server without ACLs. */
@@ -22,11 +22,11 @@ export function createAclCalls(transport: Transport): Pick<ObjectStore, 'getAcl'
             : error
         })
       const serverName = response.headers.server
-      const error = transport.findResponseError(request, response)
-      if (error?.code === 'access_denied') return { serverName }
-      if (error) throw error
-      if (isWebPage(response)) throw new NoriaError('not_s3')
-      return { acl: parseAcl(response), serverName }
+      // The body of a 200 may be the object's own content, so it is never read as an error.
+      if (response.status < 300) return { acl: parseAcl(response), serverName }
+      const error = transport.mapError(request, response)
+      if (error.code === 'access_denied') return { serverName }
+      throw error
     },
 
     async putAcl(call) {
