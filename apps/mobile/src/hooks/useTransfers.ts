@@ -46,7 +46,11 @@ export function useTransferActions(): TransferActions {
     if (!wasDelivered || batch.some(({ status }) => status !== 'succeeded')) return
     const uploadCount = batch.filter(({ request }) => request.direction === 'upload').length
     if (uploadCount > 0) showToast(`Uploaded ${formatCount(uploadCount, 'file')}`)
-    await queue.removeTransfers((transfer) => batch.includes(transfer))
+    // After the last retry of a batch, its earlier results have served their purpose too.
+    const isQueueComplete = queue
+      .getTransfers()
+      .every(({ status, request }) => status === 'succeeded' && request.direction === 'upload')
+    await queue.removeTransfers((transfer) => isQueueComplete || batch.includes(transfer))
   }
 
   return {

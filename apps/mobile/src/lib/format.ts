@@ -25,6 +25,10 @@ export function formatDay(isoDate: string): string {
   return isYesterday(isoDate) ? 'Yesterday' : formatDate(isoDate)
 }
 
+export function formatDayAndTime(isoDate: string): string {
+  return `${formatDay(isoDate)}, ${formatDate(isoDate, 'HH:mm')}`
+}
+
 export function formatDateTime(isoDate: string): string {
   return formatDate(isoDate, 'd MMM yyyy, HH:mm:ss')
 }
@@ -37,4 +41,9 @@ export function formatDuration(durationMs: number): string {
 
 export function joinDetails(...details: (string | false | undefined)[]): string {
   return details.filter(Boolean).join(' · ')
+}
+
+/** Joins the parts of an accessible name. */
+export function joinLabel(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(', ')
 }

@@ -44,7 +44,7 @@ function TabButtons({ state, navigation }: BottomTabBarProps): ReactElement {
           <Touchable
             key={key}
             role="tab"
-            isRepeatable={!isSelected}
+
             label={name}
             aria-selected={isSelected}
             onPress={selectTab}

@@ -11,7 +11,6 @@ type Props = {
   onPress: () => unknown
   variant?: 'primary' | 'secondary' | 'plain' | 'destructive'
   isDisabled?: boolean
-  isRepeatable?: boolean
 }
 
 export function RoundButton({
@@ -20,7 +19,6 @@ export function RoundButton({
   onPress,
   variant = 'secondary',
   isDisabled,
-  isRepeatable,
 }: Props): ReactElement {
   const colors = useColors()
   const { color, backgroundColor } = {
@@ -33,7 +31,7 @@ export function RoundButton({
     <Touchable
       label={label}
       disabled={isDisabled}
-      isRepeatable={isRepeatable}
+
       onPress={onPress}
       style={[styles.button, { backgroundColor }]}
     >

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react'
+import type { ReactElement } from 'react'
 import {
   Pressable,
   type PressableProps,
@@ -8,12 +8,8 @@ import {
 } from 'react-native'
 import { MIN_TOUCH_SIZE } from '../../styles/metrics'
 
-const DOUBLE_TAP_MS = 350
-
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress: () => unknown
-  /** Counts every tap, as a stepper must. Otherwise a double tap counts once. */
-  isRepeatable?: boolean
   /** What a screen reader says. */
   label: string
   style?: StyleProp<ViewStyle>
@@ -23,26 +19,17 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
 export function Touchable({
   label,
   onPress,
-  isRepeatable,
+
   style,
   disabled,
   ...props
 }: TouchableProps): ReactElement {
-  const lastPressAt = useRef(0)
-
-  function handlePress(): void {
-    const now = Date.now()
-    if (!isRepeatable && Math.abs(now - lastPressAt.current) < DOUBLE_TAP_MS) return
-    lastPressAt.current = now
-    onPress()
-  }
-
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={handlePress}
+      onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,
         style,

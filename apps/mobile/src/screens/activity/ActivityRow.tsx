@@ -5,7 +5,7 @@ import { Text } from '../../components/controls/Text'
 import { AlertIcon, CheckIcon } from '../../components/icons'
 import { ListRow } from '../../components/layout/ListRow'
 import { useOpenSheet } from '../../components/sheets/sheetContext'
-import { formatDate, formatDuration, joinDetails } from '../../lib/format'
+import { formatDate, formatDuration, joinDetails, joinLabel } from '../../lib/format'
 import { ActivityDetails, SOURCE_LABELS } from './ActivityDetails'
 
 export const ActivityRow = memo(function ActivityRow({
@@ -16,6 +16,7 @@ export const ActivityRow = memo(function ActivityRow({
   const openSheet = useOpenSheet()
   const { title } = CATALOGUE[entry.action]
   const isSuccess = entry.result === 'success'
+  const timeText = formatDate(entry.at, 'HH:mm')
   const context = joinDetails(
     SOURCE_LABELS[entry.source],
     formatDuration(entry.durationMs),
@@ -23,13 +24,11 @@ export const ActivityRow = memo(function ActivityRow({
   )
   return (
     <ListRow
-      label={[title, entry.target, entry.errorMessage ?? entry.result, context]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinLabel(title, entry.target, entry.errorMessage, context, timeText, entry.result)}
       icon={isSuccess ? CheckIcon : AlertIcon}
       iconTone={isSuccess ? 'ok' : 'danger'}
       title={title}
-      timeText={formatDate(entry.at, 'HH:mm')}
+      timeText={timeText}
       onPress={() => openSheet({ title, render: () => <ActivityDetails entry={entry} /> })}
     >
       {entry.target !== '' && (

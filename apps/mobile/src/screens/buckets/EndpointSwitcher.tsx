@@ -29,7 +29,7 @@ export function EndpointSwitcher({ endpoint }: { endpoint: Endpoint }): ReactEle
   return (
     <>
       <Touchable
-        label={`Choose an endpoint, ${endpoint.name}`}
+        label={`Choose an endpoint, ${endpoint.name}, ${getEndpointHost(endpoint)}`}
         onPress={switchEndpoint.run}
         style={styles.switcher}
       >

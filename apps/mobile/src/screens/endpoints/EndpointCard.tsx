@@ -6,6 +6,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { Text } from '../../components/controls/Text'
 import { Touchable } from '../../components/controls/Touchable'
 import { ChevronIcon, DeleteIcon } from '../../components/icons'
+import { formatDayAndTime, joinLabel } from '../../lib/format'
 import { GUTTER, PANEL_RADIUS } from '../../styles/metrics'
 import { createStylesHook, useColors } from '../../styles/theme'
 import { EndpointHeading } from './EndpointHeading'
@@ -53,7 +54,13 @@ export function EndpointCard({ endpoint }: { endpoint: Endpoint }): ReactElement
       childrenContainerStyle={styles.surface}
     >
       <Touchable
-        label={[name, getEndpointHost(endpoint), region, lastTest].join(', ')}
+        label={joinLabel(
+          name,
+          getEndpointHost(endpoint),
+          lastTest,
+          lastTestAt && formatDayAndTime(lastTestAt),
+          region,
+        )}
         onPress={openEditor}
       >
         <EndpointHeading endpoint={endpoint} trailingIcon={ChevronIcon} />

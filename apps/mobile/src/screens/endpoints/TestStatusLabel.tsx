@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '../../components/controls/Text'
 import { AlertIcon, SuccessIcon, UntestedIcon } from '../../components/icons'
-import { formatDate, formatDay } from '../../lib/format'
+import { formatDayAndTime } from '../../lib/format'
 import { useColors } from '../../styles/theme'
 
 const STATUS_STYLES = {
@@ -22,10 +22,7 @@ export function TestStatusLabel({ lastTest, lastTestAt }: TestStatus): ReactElem
         {lastTest}
       </Text>
       {lastTestAt !== undefined && (
-        <Text
-          variant="caption"
-          tone="muted"
-        >{`· ${formatDay(lastTestAt)}, ${formatDate(lastTestAt, 'HH:mm')}`}</Text>
+        <Text variant="caption" tone="muted">{`· ${formatDayAndTime(lastTestAt)}`}</Text>
       )}
     </View>
   )

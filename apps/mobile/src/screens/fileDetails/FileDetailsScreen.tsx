@@ -1,11 +1,12 @@
 import type { NoriaError } from '@noria/core/lib/error'
 import { getBaseName, getObjectMimeType } from '@noria/core/lib/fileNames'
+import { throttleCalls } from '@noria/core/lib/throttle'
 import { getPreviewKind } from '@noria/core/operations/previewOperations'
 import type { Endpoint } from '@noria/core/records/endpoint'
 import type { ObjectHead, ObjectItem } from '@noria/core/s3/objectStore'
 import { useNavigation } from '@react-navigation/native'
 import prettyBytes from 'pretty-bytes'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import useSWR from 'swr'
 import { RoundButton } from '../../components/controls/RoundButton'
 import { OfflineBanner } from '../../components/feedback/Notice'
@@ -24,6 +25,8 @@ import { formatCount, formatDateTime } from '../../lib/format'
 import { useFileActions } from '../files/useFileActions'
 import { FilePreviewPanel } from './FilePreviewPanel'
 
+const DOUBLE_TAP_MS = 600
+
 type Props = { endpoint: Endpoint; bucket: string; object: ObjectItem }
 
 function formatExactSize(size: number): string {
@@ -39,6 +42,8 @@ export function FileDetailsScreen({ endpoint, bucket, object }: Props): ReactEle
   const isOffline = useOffline()
   const { showMenu } = useDialogs()
   const actions = useFileActions(endpoint, bucket)
+  // A small file arrives between the two taps of a double tap, so a busy flag would not catch it.
+  const [downloadFiles] = useState(() => throttleCalls(DOUBLE_TAP_MS, actions.downloadFiles))
   const currentAcl = useCurrentAcl(endpoint.id, { bucket, key })
   const {
     data: head,
@@ -75,7 +80,7 @@ export function FileDetailsScreen({ endpoint, bucket, object }: Props): ReactEle
             icon={DownloadIcon}
             variant="primary"
             isDisabled={isOffline}
-            onPress={() => actions.downloadFiles([{ ...object, size, etag }])}
+            onPress={() => downloadFiles([{ ...object, size, etag }])}
           />
         </>
       }

@@ -42,7 +42,7 @@ export function ListingRow({ bucket, prefix, item, selection, actions }: Props):
       <ListRow
         role="checkbox"
         aria-checked={isSelected}
-        isRepeatable
+
         icon={isSelected ? CheckIcon : UnselectedIcon}
         iconTone={isSelected ? 'onAccent' : 'muted'}
         title={title}

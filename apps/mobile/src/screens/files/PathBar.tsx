@@ -29,7 +29,10 @@ export function PathBar({ endpoint, bucket, prefix }: DirectoryLocation): ReactE
         <Fragment key={depth}>
           <Touchable
             label={`Go to ${name}`}
-            onPress={() => navigation.dispatch(StackActions.pop(ancestors.length - depth))}
+            onPress={() =>
+              navigation.isFocused() &&
+              navigation.dispatch(StackActions.pop(ancestors.length - depth))
+            }
             style={styles.segment}
           >
             <Text variant="label" tone="accent">

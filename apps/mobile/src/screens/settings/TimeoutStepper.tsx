@@ -17,7 +17,7 @@ export function TimeoutStepper({ timeoutSec, onChange }: Props): ReactElement {
       <RoundButton
         label="Shorter timeout"
         icon={MinusIcon}
-        isRepeatable
+
         isDisabled={shorterSec === timeoutSec}
         onPress={() => onChange(shorterSec)}
       />
@@ -25,7 +25,7 @@ export function TimeoutStepper({ timeoutSec, onChange }: Props): ReactElement {
       <RoundButton
         label="Longer timeout"
         icon={PlusIcon}
-        isRepeatable
+
         isDisabled={longerSec === timeoutSec}
         onPress={() => onChange(longerSec)}
       />
