@@ -24,6 +24,22 @@ export function rejectOnAbort<T>(promise: Promise<T>, signal: AbortSignal | unde
   })
 }
 
+/** Waits for `cleanup`, but for at most `gracePeriodMs` after an abort. It then runs on unobserved. */
+export async function waitWithGracePeriod(
+  cleanup: Promise<unknown>,
+  signal: AbortSignal | undefined,
+  gracePeriodMs: number,
+): Promise<void> {
+  const gracePeriod = new AbortController()
+  let timer: ReturnType<typeof setTimeout> | undefined
+  const removeListener = addAbortListener(signal, () => {
+    timer = setTimeout(() => gracePeriod.abort(), gracePeriodMs)
+  })
+  await Promise.allSettled([rejectOnAbort(cleanup, gracePeriod.signal)])
+  clearTimeout(timer)
+  removeListener()
+}
+
 /** Runs `task` with a controller of its own, which also aborts when `parentSignal` does. */
 export async function runWithChildController<T>(
   parentSignal: AbortSignal | undefined,

@@ -1,4 +1,4 @@
-export type ParameterType = 'text' | 'integer' | 'file' | 'acl' | 'linkKind'
+type ParameterType = 'text' | 'integer' | 'file' | 'acl' | 'linkKind'
 
 export type ActionParameter = {
   name: string

@@ -4,7 +4,7 @@ import { generateId } from '../lib/id'
 import { parseInput } from '../lib/parseInput'
 import { createRecordStore, type RecordControls } from './recordStore'
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const
+const APPEARANCES = ['system', 'light', 'dark'] as const
 export const DEFAULT_TIMEOUT_SEC = 30
 export const MIN_TIMEOUT_SEC = 5
 export const MAX_TIMEOUT_SEC = 120
@@ -25,7 +25,7 @@ const settingsSchema = z.object({
 
 export type Appearance = (typeof APPEARANCES)[number]
 export type Settings = z.infer<typeof settingsSchema>
-export type SettingsChanges = Partial<Omit<Settings, 'installId'>>
+type SettingsChanges = Partial<Omit<Settings, 'installId'>>
 
 export type SettingsStore = RecordControls & {
   getSettings(): Promise<Settings>

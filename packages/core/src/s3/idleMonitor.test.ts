@@ -39,6 +39,16 @@ it('allows a full send buffer the time to drain at 2 Mbit/s', async () => {
   expect(request.errorCode).toBe('timeout')
 })
 
+it('allows an upload that has been slow more time for its last bytes', async () => {
+  const request = startRequest(undefined, 1)
+  for (let count = 1; count <= 20; count++) {
+    await jest.advanceTimersByTimeAsync(4000)
+    request.onProgress(count)
+  }
+  await jest.advanceTimersByTimeAsync(24_000)
+  expect(request.errorCode).toBeUndefined()
+})
+
 it('does not count the time that the app was suspended', async () => {
   const request = startRequest()
   jest.setSystemTime(Date.now() + 600_000)

@@ -5,6 +5,17 @@ const TICK_MS = 250
 /** 2 Mbit/s, less protocol overhead: the slowest uplink that must never time out. */
 const MIN_UPLINK_BYTES_PER_MS = 220
 
+/** How much of an upload may still be queued along the link when its last byte leaves the device. */
+const QUEUED_UPLOAD_FRACTION = 0.25
+
+type RequestState = {
+  elapsedMs: number
+  idleMs: number
+  bufferedBytes: number
+  /** The value of `elapsedMs` at the last upload progress. */
+  uploadingMs: number
+}
+
 type MonitorOptions = {
   timeoutMs: number
   signal: AbortSignal | undefined
@@ -23,30 +34,32 @@ export type IdleMonitor = {
  * `timeoutMs`. Parallel transfers share a monitor, because on a slow link they starve each other.
  */
 export function createIdleMonitor(): IdleMonitor {
-  const requests = new Set<{ idleMs: number; bufferedBytes: number }>()
+  const requests = new Set<RequestState>()
 
-  /** Send buffers drain without progress events, so that time is not idle time. */
-  function estimateDrainMs(): number {
+  /** Send buffers and the link's queues drain without progress events, which is not idle time. */
+  function estimateDrainMs({ uploadingMs }: RequestState): number {
     let bufferedBytes = 0
     for (const request of requests) bufferedBytes += request.bufferedBytes
-    return bufferedBytes / MIN_UPLINK_BYTES_PER_MS
+    return bufferedBytes / MIN_UPLINK_BYTES_PER_MS + uploadingMs * QUEUED_UPLOAD_FRACTION
   }
 
   function runRequest<T>(options: MonitorOptions, task: MonitoredTask<T>): Promise<T> {
     return runWithChildController(options.signal, async (controller) => {
       throwIfAborted(controller.signal)
-      const request = { idleMs: 0, bufferedBytes: 0 }
+      const request: RequestState = { elapsedMs: 0, idleMs: 0, bufferedBytes: 0, uploadingMs: 0 }
       let hasTimedOut = false
 
       function handleProgress(byteCount: number): void {
         request.bufferedBytes = Math.min(byteCount, options.sendBufferBytes)
+        if (request.bufferedBytes > 0) request.uploadingMs = request.elapsedMs
         for (const sibling of requests) sibling.idleMs = 0
       }
 
       // Counting ticks, not clock time, leaves out the time that the app spent suspended.
       const timer = setInterval(() => {
+        request.elapsedMs += TICK_MS
         request.idleMs += TICK_MS
-        if (request.idleMs <= options.timeoutMs + estimateDrainMs()) return
+        if (request.idleMs <= options.timeoutMs + estimateDrainMs(request)) return
         hasTimedOut = true
         controller.abort()
       }, TICK_MS)

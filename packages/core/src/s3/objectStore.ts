@@ -54,11 +54,11 @@ export type AclState = {
 export type UploadBody = { path: string; size: number; md5: string }
 
 export type StoreCall = { signal?: AbortSignal }
-export type BucketCall = StoreCall & { bucket: string }
+type BucketCall = StoreCall & { bucket: string }
 export type ObjectCall = BucketCall & { key: string }
 /** Addresses an object if `key` is present, and otherwise the bucket. */
 export type AclCall = BucketCall & { key?: string }
-export type MultipartCall = ObjectCall & { uploadId: string }
+type MultipartCall = ObjectCall & { uploadId: string }
 export type ProgressOption = { onProgress?: (byteCount: number) => void }
 /** No ACL header is sent if `acl` is absent. */
 export type ObjectMetadata = { contentType: string; acl?: Acl }

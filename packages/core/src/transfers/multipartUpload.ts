@@ -1,6 +1,7 @@
 import { hex } from '@scure/base'
 import type { CryptoAdapter } from '../adapters/crypto'
 import type { ByteRange } from '../adapters/fileSystem'
+import { waitWithGracePeriod } from '../lib/abort'
 import { hasErrorCode } from '../lib/error'
 import { mapConcurrently } from '../lib/mapConcurrently'
 import { MIB } from '../lib/units'
@@ -11,6 +12,8 @@ import { assertSourceUnchanged, runWithStagedBody, type UploadJob } from './stag
 
 const PART_BYTES = 8 * MIB
 const PART_RETRY_COUNT = 2
+/** Swift waits 3 s for the reply to a cancelled shortcut. */
+const ABORT_GRACE_PERIOD_MS = 2000
 
 type MultipartUpload = { bucket: string; key: string; uploadId: string }
 type UploadedPart = { etag: string; md5: string }
@@ -18,7 +21,7 @@ type UploadedPart = { etag: string; md5: string }
 function uploadPart(
   context: TransferContext & { signal: AbortSignal },
   job: UploadJob,
-  upload: MultipartUpload,
+  initiation: Promise<MultipartUpload>,
   range: ByteRange,
 ): Promise<UploadedPart> {
   const { store, budget, signal } = context
@@ -27,6 +30,7 @@ function uploadPart(
     job.progress.setTransferredBytes(range.start, byteCount)
 
   return runWithStagedBody(context, job, range, async (body, claim) => {
+    const upload = await initiation
     for (let retryCount = 0; ; retryCount++) {
       try {
         const etag = await budget.reserveUpload(claim, () =>
@@ -68,16 +72,16 @@ async function completeUpload(
 async function sendParts(
   context: TransferContext,
   job: UploadJob,
-  upload: MultipartUpload,
+  initiation: Promise<MultipartUpload>,
 ): Promise<void> {
   const concurrency = Math.floor(context.budget.limits.maxStagedBytes / PART_BYTES)
   const parts = await mapConcurrently(
     splitRange({ start: 0, end: job.size }, PART_BYTES),
     { concurrency, signal: context.signal },
-    (range, _index, signal) => uploadPart({ ...context, signal }, job, upload, range),
+    (range, _index, signal) => uploadPart({ ...context, signal }, job, initiation, range),
   )
   await assertSourceUnchanged(context.fileSystem, job)
-  await completeUpload(context, job, upload, parts).catch((error: unknown) => {
+  await completeUpload(context, job, await initiation, parts).catch((error: unknown) => {
     throw annotateLostResponse(error)
   })
 }
@@ -91,21 +95,29 @@ export async function abortUpload(
   await openUploads.removeUpload(uploadId)
 }
 
-export async function uploadMultipart(context: TransferContext, job: UploadJob): Promise<void> {
-  const { store, openUploads, endpointId, signal } = context
-  const { bucket, key, contentType, acl } = job
+async function initiateUpload(
+  { store, openUploads, endpointId, signal }: TransferContext,
+  { bucket, key, contentType, acl }: UploadJob,
+): Promise<MultipartUpload> {
   const uploadId = await store.createMultipartUpload({ bucket, key, contentType, acl, signal })
-  const upload = { bucket, key, uploadId }
+  // The record serves only cleanup, so an upload goes on without it.
+  await Promise.allSettled([openUploads.addUpload({ endpointId, bucket, key, uploadId })])
+  return { bucket, key, uploadId }
+}
 
-  // The record and the abort serve only cleanup, so their failures never change the result.
-  await Promise.allSettled([openUploads.addUpload({ endpointId, ...upload })])
-  try {
-    await sendParts(context, job, upload)
-    await Promise.allSettled([openUploads.removeUpload(uploadId)])
-  } catch (error) {
-    await Promise.allSettled([abortUpload(context, upload)])
-    throw error
-  } finally {
-    openUploads.releaseUpload(uploadId)
-  }
+export async function uploadMultipart(context: TransferContext, job: UploadJob): Promise<void> {
+  const { openUploads } = context
+  // The first parts are sliced and hashed while the upload is being initiated.
+  const initiation = initiateUpload(context, job)
+  const [sending] = await Promise.allSettled([sendParts(context, job, initiation), initiation])
+  const upload = await initiation
+
+  // What this cleanup misses, the next start does.
+  const hasFailed = sending.status === 'rejected'
+  const cleanup = hasFailed
+    ? abortUpload(context, upload)
+    : openUploads.removeUpload(upload.uploadId)
+  await waitWithGracePeriod(cleanup, context.signal, ABORT_GRACE_PERIOD_MS)
+  openUploads.releaseUpload(upload.uploadId)
+  if (hasFailed) throw sending.reason
 }
