@@ -20,6 +20,13 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   displayName: 'mobile',
   preset: 'jest-expo',
+  setupFiles: ['./test/setup.ts'],
+  // The entries that Metro uses. Worklets do not work in the prebuilt ones.
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   resolver: 'react-native-worklets/jest/resolver',
   transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [

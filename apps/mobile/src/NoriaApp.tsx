@@ -20,7 +20,6 @@ import { FONT_ASSETS } from './styles/typography'
 
 // A request is repeated only when the user asks, or when an operation has changed its result.
 const SWR_CONFIG: SWRConfiguration = {
-  provider: () => new Map(),
   dedupingInterval: 0,
   revalidateOnFocus: false,
   revalidateOnReconnect: false,
