@@ -1,16 +1,9 @@
-const nodeConfig = require('./jest.node.config')
+const { createNodeProjects } = require('./jest.node.config')
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    {
-      ...nodeConfig,
-      displayName: 'node',
-      testMatch: [
-        '<rootDir>/{packages,dev,apps/benchmark}/**/*.test.ts',
-        '<rootDir>/apps/integration/test/**/*.test.ts',
-      ],
-    },
+    ...createNodeProjects('apps/integration/test', ['<rootDir>/packages/**/*.test.ts']),
     '<rootDir>/apps/mobile',
   ],
 }

@@ -13,7 +13,7 @@ export type StoredObject = {
 
 export type StoredBucket = { acl: Acl; creationDate: string; objects: Map<string, StoredObject> }
 
-export type StoredUpload = ObjectMetadata & { parts: Map<number, StoredObject> }
+type StoredUpload = ObjectMetadata & { parts: Map<number, StoredObject> }
 
 export type StoreData = { buckets: Map<string, StoredBucket>; uploads: Map<string, StoredUpload> }
 

@@ -6,7 +6,7 @@ import { MIB } from '@noria/core/lib/units'
 import { translateSystemError } from './errors'
 
 const WHOLE_FILE: ByteRange = { start: 0, end: Infinity }
-const CHUNK_BYTES = MIB / 2
+const CHUNK_BYTES = MIB
 
 // Reused, because a new buffer per chunk leaves tens of megabytes waiting for garbage collection.
 const freeBuffers: Buffer[] = []

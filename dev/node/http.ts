@@ -26,15 +26,18 @@ async function readTextResponse(
   maxBytes: number,
   onProgress?: (byteCount: number) => void,
 ): Promise<HttpResponse> {
+  const head = getResponseHead(response)
   const chunks: Buffer[] = []
   let byteCount = 0
   for await (const chunk of response) {
     byteCount += chunk.length
+    // The status of an error still names its cause.
+    if (byteCount > maxBytes && head.status >= 300) break
     if (byteCount > maxBytes) throw new NoriaError('response_too_large')
     chunks.push(chunk)
     onProgress?.(byteCount)
   }
-  return { ...getResponseHead(response), body: Buffer.concat(chunks).toString() }
+  return { ...head, body: Buffer.concat(chunks).toString() }
 }
 
 async function writeBody(

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events'
 import type { Platform } from '@noria/core/adapters/platform'
 import { createS3StoreFactory } from '@noria/core/s3/client'
 import { IOS_TRANSFER_LIMITS } from '@noria/mobile/src/adapters/transferLimits'
@@ -11,6 +12,9 @@ import {
 import { nodeCrypto } from './crypto'
 import { createNodeFileSystem } from './fileSystem'
 import { createNodeHttp } from './http'
+
+// Every range of a download listens to one abort signal, and Node warns above 10 listeners.
+setMaxListeners(256)
 
 /** The real S3 client on Node's sockets and files, with records in memory and the iOS limits. */
 export function createNodePlatform(

@@ -83,6 +83,7 @@ export async function launchCeph(group: ProcessGroup, port: number): Promise<voi
       'create',
       `--uid=${name}`,
       `--display-name=${name}`,
+      '--caps=user-policy=*',
       `--access-key=${login.accessKeyId}`,
       `--secret=${login.secretKey}`,
     ])
