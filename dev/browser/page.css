@@ -61,7 +61,7 @@
 }
 .panel label {
   display: grid;
-  grid-template-columns: 88px minmax(0, 1fr);
+  grid-template-columns: 100px minmax(0, 1fr);
   align-items: center;
 }
 .panel :is(input, select, button) {

@@ -23,6 +23,8 @@ let service
 let publishTransfers
 
 jest.useFakeTimers()
+// With an empty cache, the first render also transpiles much of React Native.
+jest.setTimeout(180_000)
 
 beforeEach(async () => {
   await mutate(() => true, undefined)

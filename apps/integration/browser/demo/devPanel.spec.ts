@@ -11,3 +11,11 @@ test('the panel adds the demo endpoint and runs an action on it', async ({ app, 
   await app.tap('Run action')
   await expect(page.locator('output')).toContainText('/family-photos/captions.txt?X-Amz-Algorithm')
 })
+
+test('a sheet fits the app’s frame, not the window', async ({ app }) => {
+  await app.tap('Add endpoint')
+  await app.tap('Provider')
+  const firstChoice = app.sheet.getByRole('radio', { name: 'AWS' })
+  await expect(firstChoice).toBeInViewport()
+  expect((await firstChoice.boundingBox()).width).toBe(358)
+})

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CONTENT_COLUMN, GUTTER } from '../../styles/metrics'
 import { createStylesHook } from '../../styles/theme'
 import { RoundButton } from '../controls/RoundButton'
 import { Text } from '../controls/Text'
 import { BackIcon } from '../icons'
+
+/** Below this, a large title between buttons would be cut to a few letters. */
+const MIN_LARGE_TITLE_WIDTH = 360
 
 type Props = PropsWithChildren<{
   title: string
@@ -20,6 +23,9 @@ export function Screen({ title, subtitle, hasBackButton, actions, children }: Pr
   const navigation = useNavigation()
   const { top, left, right } = useSafeAreaInsets()
 
+  const { width, fontScale } = useWindowDimensions()
+  const isCompact = hasBackButton && width / fontScale < MIN_LARGE_TITLE_WIDTH
+
   function goBack(): void {
     // After the first tap of a double tap, this screen is already leaving.
     if (navigation.isFocused()) navigation.goBack()
@@ -31,7 +37,12 @@ export function Screen({ title, subtitle, hasBackButton, actions, children }: Pr
         <View style={styles.titleBar}>
           {hasBackButton && <RoundButton label="Back" icon={BackIcon} onPress={goBack} />}
           <View style={styles.titles}>
-            <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text
+              role="heading"
+              variant={isCompact ? 'heading' : 'title'}
+              numberOfLines={isCompact ? 2 : 1}
+              maxFontSizeMultiplier={1.3}
+            >
               {title}
             </Text>
             {subtitle !== undefined && (

@@ -3,7 +3,7 @@ import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState 
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAndroidBack } from '../../hooks/useAndroidBack'
 import { GUTTER } from '../../styles/metrics'
 import { createStylesHook } from '../../styles/theme'
@@ -17,6 +17,8 @@ const TOP_MARGIN = 84
 
 type Props = PropsWithChildren<{
   id: number
+  /** The area that the sheet may cover. */
+  frame: { width: number; height: number }
   title: string
   isForm?: boolean
   isTopmost: boolean
@@ -35,6 +37,7 @@ function SheetHandle(): ReactElement {
 
 export function SheetFrame({
   id,
+  frame,
   title,
   isForm,
   isTopmost,
@@ -44,7 +47,6 @@ export function SheetFrame({
   children,
 }: Props): ReactElement {
   const styles = useStyles()
-  const frame = useSafeAreaFrame()
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0))
   const sheetRef = useRef<BottomSheet>(null)

@@ -22,6 +22,7 @@ type MountedSheet = {
 /** Shows a stack of bottom sheets over `children`. */
 export function SheetHost({ children }: PropsWithChildren): ReactElement {
   const [sheets, setSheets] = useState<MountedSheet[]>([])
+  const [frame, setFrame] = useState({ width: 0, height: 0 })
   const openTitles = useRef(new Set<string>())
   const nextId = useRef(0)
 
@@ -67,6 +68,7 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
     <OpenSheetContext value={openSheet}>
       <View
         style={styles.background}
+        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
         importantForAccessibility={sheets.length > 0 ? 'no-hide-descendants' : 'auto'}
       >
         {children}
@@ -75,6 +77,7 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
         <SheetFrame
           key={sheet.id}
           {...sheet}
+          frame={frame}
           isTopmost={sheet.id === topSheetId}
           onClosed={removeSheet}
         >
