@@ -44,6 +44,11 @@ describe('a single PUT', () => {
     })
   })
 
+  it('waits past the timeout for a buffered body to cross a slow link', async () => {
+    server.overrides.PutObject = (_, getDefaultReply) => setTimeout(6000, getDefaultReply())
+    expect(await uploadFile(createTestFile(4 * MIB))).toMatchObject({ ok: true })
+  })
+
   it('is not retried', async () => {
     server.overrides.PutObject = () => buildError(500, 'InternalError')
     expect(await uploadFile(createTestFile(10))).toMatchObject({ code: 'server_error' })

@@ -39,6 +39,12 @@ export function createTransport(
   { http, crypto, network }: TransportAdapters,
   transferMonitor: IdleMonitor,
 ): Transport {
+  function estimateSendBufferBytes({ body, query }: S3Request): number {
+    if (typeof body !== 'object') return 0
+    // A single PUT can fit in the buffers whole, and gets no retry after a false timeout.
+    return query?.partNumber ? http.sendBufferBytes : body.size
+  }
+
   async function sendRequest(
     call: S3Request & ProgressOption,
     monitor: IdleMonitor,
@@ -50,7 +56,7 @@ export function createTransport(
     const options = {
       timeoutMs: connection.timeoutSec * 1000,
       signal: call.signal,
-      sendBufferBytes: typeof call.body === 'object' ? http.sendBufferBytes : 0,
+      sendBufferBytes: estimateSendBufferBytes(call),
     }
     try {
       return await monitor.runRequest(options, (signal, resetIdleTime) =>
