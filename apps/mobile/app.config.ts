@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config'
 import { version } from './package.json'
 
 // A name must not contain "&": prebuild would then leave app-intents/ out of the Xcode target.
-const VARIANTS = {
+const APP_IDENTITIES = {
   development: { name: 'Noria Dev', applicationId: 'app.noria.storage.dev' },
   production: { name: 'Noria', applicationId: 'app.noria.storage' },
 }
@@ -11,7 +11,7 @@ const variantName = process.env.APP_VARIANT ?? 'development'
 if (variantName !== 'development' && variantName !== 'production') {
   throw new Error(`APP_VARIANT must be "development" or "production", not "${variantName}"`)
 }
-const { name, applicationId } = VARIANTS[variantName]
+const { name, applicationId } = APP_IDENTITIES[variantName]
 const isProduction = variantName === 'production'
 
 const telemetryUrl = process.env.TELEMETRY_URL?.trim() || undefined

@@ -1,5 +1,5 @@
 import type { AppStateAdapter, NetworkAdapter, Unsubscribe } from '@noria/core/adapters/deviceState'
-import type { SecretsAdapter, StorageAdapter } from '@noria/core/adapters/storage'
+import type { SecretsAdapter, KeyValueAdapter } from '@noria/core/adapters/storage'
 import type { Telemetry, TelemetryEvent } from '@noria/core/adapters/telemetry'
 
 type Flag = {
@@ -36,7 +36,7 @@ export function createMemoryAppState(): AppStateAdapter & {
   return { isForeground: getValue, setForeground: setValue, addListener }
 }
 
-export function createMemoryStorage(items: Map<string, string> = new Map()): StorageAdapter {
+export function createMemoryStorage(items: Map<string, string> = new Map()): KeyValueAdapter {
   return {
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),

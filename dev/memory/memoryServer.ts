@@ -1,4 +1,4 @@
-import type { CryptoAdapter } from '@noria/core/adapters/crypto'
+import type { CryptoPrimitives } from '@noria/core/adapters/crypto'
 import type { NetworkAdapter } from '@noria/core/adapters/deviceState'
 import { rejectOnAbort, throwIfAborted } from '@noria/core/lib/abort'
 import { NoriaError } from '@noria/core/lib/error'
@@ -42,7 +42,7 @@ function authorizeCall({ accessKeyId, secretKey }: Connection, call: AnyCall): v
 /** The in-memory store, behind the demo logins and an optional injected fault. */
 export function createMemoryServer(adapters: {
   files: FileBytes
-  crypto: CryptoAdapter
+  crypto: CryptoPrimitives
   network: NetworkAdapter
 }): MemoryServer {
   const data: StoreData = { buckets: new Map(), uploads: new Map() }

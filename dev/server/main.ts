@@ -8,14 +8,14 @@ import {
   requireFreePort,
 } from '../node/lifecycle'
 import { loadServerCertificate } from '../s3-servers/certificates'
-import { createRelay } from './relay'
+import { createRelayServer } from './relay'
 
 async function runDevServer(): Promise<void> {
   const port = await requireFreePort(8081)
   const pageOrigin = `http://localhost:${port}`
   // Created now, so that the relay trusts a local server that starts later.
   await loadServerCertificate()
-  const relayPort = await listenOnLoopback(createRelay(pageOrigin))
+  const relayPort = await listenOnLoopback(createRelayServer(pageOrigin))
 
   const expoArgs = [require.resolve('expo/bin/cli'), 'start', '--localhost', '--port', String(port)]
   const bundler = spawn(process.execPath, expoArgs, {

@@ -49,7 +49,7 @@ async function forwardRequest(
 }
 
 /** Sends the dev page's signed requests, free of CORS, and holds its secrets in memory. */
-export function createRelay(pageOrigin: string): http.Server {
+export function createRelayServer(pageOrigin: string): http.Server {
   const agent = createAgent({ keepAlive: true })
   const secretByPath = new Map<string, string>()
 

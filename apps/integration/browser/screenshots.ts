@@ -7,7 +7,7 @@ import { tourScreens } from './support/screenTour'
 const ROOT_DIRECTORY = join(__dirname, '../../..')
 const README_PICTURES = ['light/files', 'dark/file-details', 'light/editor', 'dark/activity']
 
-const VARIANTS = {
+const APP_IDENTITIES = {
   light: { colorScheme: 'light' },
   dark: { colorScheme: 'dark' },
   'narrow-large-text': { viewport: { width: 320, height: 640 } },
@@ -24,7 +24,7 @@ function enlargeText() {
   }
 }
 
-for (const [variant, options] of Object.entries(VARIANTS)) {
+for (const [variant, options] of Object.entries(APP_IDENTITIES)) {
   test.describe(variant, () => {
     test.use(options)
     test('saves a picture of every screen', async ({ app, page }) => {

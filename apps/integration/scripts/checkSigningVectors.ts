@@ -9,7 +9,7 @@ import {
   buildCanonicalRequest,
   buildStringToSign,
   computeSignature,
-  formatTimestamp,
+  formatBasicTimestamp,
 } from '@noria/core/s3/signer'
 import { nodeCrypto as crypto } from '@noria/dev/node/crypto'
 
@@ -44,7 +44,7 @@ function checkSuiteCase(name) {
     ...options,
     crypto,
     secretKey,
-    timestamp: formatTimestamp(new Date(options.timestamp)),
+    timestamp: formatBasicTimestamp(new Date(options.timestamp)),
   }
   const request = parseRequest(readText('v4', name, 'request.txt'))
   request.headers['x-amz-date'] = context.timestamp

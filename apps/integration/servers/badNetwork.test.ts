@@ -6,9 +6,9 @@ import { createNodePlatform } from '@noria/dev/node/platform'
 import { startFaultProxy } from '../support/faultProxy'
 import { createAppWithBucket, SERVER_ENDPOINTS } from '../support/realServers'
 import {
-  createTestApp,
+  startTestApp,
   createTestDirectory,
-  createTestFile,
+  writeTestFile,
   hashBytes,
   hashFile,
 } from '../support/testApp'
@@ -76,14 +76,14 @@ it(
   `ends each of ${TRANSFER_COUNT} transfers over a bad network with identical bytes or a mapped error, and leaves nothing behind`,
   async () => {
     const { app: directApp, bucket } = await createAppWithBucket('minio')
-    const files = SIZES.map((size) => createTestFile(size))
+    const files = SIZES.map((size) => writeTestFile(size))
     for (const [index, file] of files.entries())
       await directApp.requireAction('uploadFile', { bucket, key: `source-${index}`, file })
     const { openStore, abortStatusByUploadId } = createAbortTracker()
 
     async function runTransfer(seed) {
       const { url, stop, appliedFaults } = await startFaultProxy(SERVER_ENDPOINTS.minio.url, seed)
-      const app = await createTestApp(
+      const app = await startTestApp(
         { ...SERVER_ENDPOINTS.minio, url },
         { openStore, timeoutSec: 2 },
       )

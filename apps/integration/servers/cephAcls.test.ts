@@ -4,7 +4,7 @@ import { createAwsClient } from '@noria/dev/node/awsClient'
 import { GUEST_LOGIN } from '@noria/dev/testLogins'
 import { sendPlainRequest } from '../support/plainRequest'
 import { createAppWithBucket, SERVER_ENDPOINTS } from '../support/realServers'
-import { createTestFile, generateBucketName } from '../support/testApp'
+import { writeTestFile, generateBucketName } from '../support/testApp'
 
 const { url } = SERVER_ENDPOINTS.ceph
 const guest = createAwsClient({ ...SERVER_ENDPOINTS.ceph, ...GUEST_LOGIN })
@@ -65,12 +65,12 @@ describe.each(ACLS)('%s', (acl) => {
   })
 
   it.each([1, 6 * MIB])('applies to an upload of %d bytes', async (size) => {
-    await app.requireAction('uploadFile', { bucket, key, file: createTestFile(size), acl })
+    await app.requireAction('uploadFile', { bucket, key, file: writeTestFile(size), acl })
     expect(await probeFileAccess(bucket, key)).toEqual(FILE_ACCESS[acl])
   })
 
   it('replaces the ACL of a file', async () => {
-    await app.requireAction('uploadFile', { bucket, key, file: createTestFile(1), acl: earlierAcl })
+    await app.requireAction('uploadFile', { bucket, key, file: writeTestFile(1), acl: earlierAcl })
     await app.requireAction('setFileAcl', { bucket, key, acl })
     expect(await probeFileAccess(bucket, key)).toEqual(FILE_ACCESS[acl])
   })

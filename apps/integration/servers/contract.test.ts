@@ -1,6 +1,6 @@
 import { SERVER_ENDPOINTS } from '../support/realServers'
 import { describeStoreContract } from '../support/storeContract'
-import { createTestApp } from '../support/testApp'
+import { startTestApp } from '../support/testApp'
 
 for (const serverName of ['minio', 'ceph', 'seaweedfs', 'garage']) {
   const endpoint = SERVER_ENDPOINTS[serverName]
@@ -8,7 +8,7 @@ for (const serverName of ['minio', 'ceph', 'seaweedfs', 'garage']) {
   const url = endpoint.url.replace('127.0.0.1', 's3.localhost')
   for (const addressing of ['path', 'virtual']) {
     describeStoreContract(`${serverName}, ${addressing} style`, (fields) =>
-      createTestApp({ ...endpoint, url, addressing, ...fields }),
+      startTestApp({ ...endpoint, url, addressing, ...fields }),
     )
   }
 }

@@ -4,7 +4,7 @@ import { createAwsClient } from '@noria/dev/node/awsClient'
 import { sendPlainRequest } from '../support/plainRequest'
 import { startProxy } from '../support/proxy'
 import { createAppWithBucket, SERVER_ENDPOINTS } from '../support/realServers'
-import { addCleanup, createTestApp, createTestFile, hashBytes, hashFile } from '../support/testApp'
+import { addCleanup, startTestApp, writeTestFile, hashBytes, hashFile } from '../support/testApp'
 
 const ACL_MESSAGE = /^Provider does not support ACLs here/
 
@@ -45,14 +45,14 @@ describe.each([
   it('keeps the file a/b when a/b/c is uploaded', async () => {
     await app.uploadText(bucket, 'a/b', 'precious')
     expect(
-      await app.runAction('uploadFile', { bucket, key: 'a/b/c', file: createTestFile('other') }),
+      await app.runAction('uploadFile', { bucket, key: 'a/b/c', file: writeTestFile('other') }),
     ).toMatchObject({ code: 'invalid_key' })
     expect(await app.downloadText(bucket, 'a/b')).toBe('precious')
   })
 
   it('stores nothing under the prefix that its listings hide', async () => {
     expect(
-      await app.runAction('uploadFile', { bucket, key: '.uploads/a', file: createTestFile(1) }),
+      await app.runAction('uploadFile', { bucket, key: '.uploads/a', file: writeTestFile(1) }),
     ).toMatchObject({ code: 'invalid_key' })
   })
 
@@ -83,7 +83,7 @@ describe('rclone serve s3', () => {
 
   it('returns a large file whole, although it answers a range with 200', async () => {
     const { app, bucket } = await createAppWithBucket('rclone')
-    const file = createTestFile(12 * MIB)
+    const file = writeTestFile(12 * MIB)
     await app.requireAction('uploadFile', { bucket, key: 'data', file })
     expect(hashFile((await app.requireAction('downloadFile', { bucket, key: 'data' })).path)).toBe(
       hashFile(file),
@@ -98,7 +98,7 @@ it.each(['minio', 'seaweedfs', 'garage'])(
     const reply = await app.runAction('uploadFile', {
       bucket,
       key: 'a',
-      file: createTestFile('content'),
+      file: writeTestFile('content'),
       acl: 'public-read',
     })
     expect(reply.message).toBe(
@@ -151,7 +151,7 @@ describe.each(['minio', 'ceph', 'seaweedfs', 'garage'])('%s', (serverName) => {
     const key = await app.requireAction('uploadFile', {
       bucket,
       key: 'shots/',
-      file: createTestFile('pixels', 'Screen (1)+é.png'),
+      file: writeTestFile('pixels', 'Screen (1)+é.png'),
     })
     const response = await sendPlainRequest(await app.requireAction('getFileLink', { bucket, key }))
     expect([response.status, response.headers['content-type'], String(response.body)]).toEqual([
@@ -163,7 +163,7 @@ describe.each(['minio', 'ceph', 'seaweedfs', 'garage'])('%s', (serverName) => {
 })
 
 it('garage: a wrong region gives a message that names the right one', async () => {
-  const app = await createTestApp({ ...SERVER_ENDPOINTS.garage, region: 'eu-west-3' })
+  const app = await startTestApp({ ...SERVER_ENDPOINTS.garage, region: 'eu-west-3' })
   expect((await app.runAction('listBuckets')).message).toBe(
     'Wrong region. The server expects region garage.',
   )

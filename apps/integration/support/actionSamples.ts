@@ -1,4 +1,4 @@
-import { createTestFile } from './testApp'
+import { writeTestFile } from './testApp'
 
 /** One valid request for every action, in an order in which all succeed on a new bucket. */
 export function buildActionSamples(bucket) {
@@ -6,7 +6,7 @@ export function buildActionSamples(bucket) {
   return [
     ['createBucket', { bucket }],
     ['listBuckets', {}],
-    ['uploadFile', { ...file, file: createTestFile('Dear diary', 'monday.txt') }],
+    ['uploadFile', { ...file, file: writeTestFile('Dear diary', 'monday.txt') }],
     ['listFiles', { bucket }],
     ['downloadFile', file],
     ['getFileLink', file],

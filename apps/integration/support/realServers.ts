@@ -1,8 +1,8 @@
-import { createTestApp } from './testApp'
+import { startTestApp } from './testApp'
 
 export const SERVER_ENDPOINTS = JSON.parse(process.env.SERVER_ENDPOINTS)
 
 export async function createAppWithBucket(serverName, endpointFields) {
-  const app = await createTestApp({ ...SERVER_ENDPOINTS[serverName], ...endpointFields })
+  const app = await startTestApp({ ...SERVER_ENDPOINTS[serverName], ...endpointFields })
   return { app, bucket: await app.createBucket() }
 }

@@ -1,5 +1,5 @@
 import { MIB } from '@noria/core/lib/units'
-import { createTestFile, generateBucketName, hashFile } from './testApp'
+import { writeTestFile, generateBucketName, hashFile } from './testApp'
 
 const UNUSUAL_KEYS = [
   "it's (1)!*.jpg",
@@ -54,7 +54,7 @@ export function describeStoreContract(title, createApp) {
     it.each([0, 1, 5 * MIB, 5 * MIB + 1, 16 * MIB + 7])(
       'returns the %d bytes that were uploaded',
       async (size) => {
-        const file = createTestFile(size)
+        const file = writeTestFile(size)
         await app.requireAction('uploadFile', { bucket, key: 'data', file })
         const download = await app.requireAction('downloadFile', { bucket, key: 'data' })
         expect(hashFile(download.path)).toBe(hashFile(file))
@@ -72,7 +72,7 @@ export function describeStoreContract(title, createApp) {
       await app.requireAction('uploadFile', {
         bucket,
         key: 'shots/latest',
-        file: createTestFile('pixels', 'photo.PNG'),
+        file: writeTestFile('pixels', 'photo.PNG'),
       })
       expect(
         await app.requireAction('downloadFile', { bucket, key: 'shots/latest' }),
@@ -117,7 +117,7 @@ export function describeStoreContract(title, createApp) {
       const reply = await stranger.runAction('uploadFile', {
         bucket,
         key: 'data',
-        file: createTestFile(5 * MIB),
+        file: writeTestFile(5 * MIB),
       })
       expect(reply.message).toMatch(/^Credentials rejected/)
     })

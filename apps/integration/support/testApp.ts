@@ -26,7 +26,7 @@ export function createTestDirectory() {
 }
 
 /** `content` is text, bytes, or a count of random bytes. */
-export function createTestFile(content, name = 'file.bin') {
+export function writeTestFile(content, name = 'file.bin') {
   const path = join(createTestDirectory(), name)
   writeFileSync(path, typeof content === 'number' ? randomBytes(content) : content)
   return path
@@ -55,7 +55,7 @@ export async function waitUntil(condition) {
  * The real service and shortcut host with one saved endpoint. `timeoutSec` bypasses the 5 s minimum
  * of Settings, so that tests of stalls are quick.
  */
-export async function createTestApp(endpointForm, { timeoutSec, ...overrides } = {}) {
+export async function startTestApp(endpointForm, { timeoutSec, ...overrides } = {}) {
   const platform = createNodePlatform(createTestDirectory(), overrides)
   const { temporaryDirectory } = platform.fileSystem
   mkdirSync(temporaryDirectory, { recursive: true })
@@ -84,7 +84,7 @@ export async function createTestApp(endpointForm, { timeoutSec, ...overrides } =
     requireAction,
     createBucket: () => requireAction('createBucket', { bucket: generateBucketName() }),
     uploadText: (bucket, key, text) =>
-      requireAction('uploadFile', { bucket, key, file: createTestFile(text) }),
+      requireAction('uploadFile', { bucket, key, file: writeTestFile(text) }),
     downloadText: async (bucket, key) =>
       readFileSync((await requireAction('downloadFile', { bucket, key })).path, 'utf8'),
     listTemporaryFiles: () =>

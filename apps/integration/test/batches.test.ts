@@ -5,7 +5,7 @@ import {
   STALL,
   startAppWithFakeServer,
 } from '../support/fakeS3Server'
-import { createTestFile } from '../support/testApp'
+import { writeTestFile } from '../support/testApp'
 
 let service
 let server
@@ -18,7 +18,7 @@ beforeEach(async () => {
   location = { endpointId: started.app.endpointId, bucket }
 })
 
-const pickFile = (name) => ({ path: createTestFile('content'), name, deleteCopy: jest.fn() })
+const pickFile = (name) => ({ path: writeTestFile('content'), name, deleteCopy: jest.fn() })
 const queueUpload = (file) =>
   service.transfers.addTransfer({
     ...location,

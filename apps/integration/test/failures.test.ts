@@ -6,7 +6,7 @@ import {
   startAppWithFakeServer,
   startFakeS3Server,
 } from '../support/fakeS3Server'
-import { createTestApp, createTestFile } from '../support/testApp'
+import { startTestApp, writeTestFile } from '../support/testApp'
 
 it('reports a server that never answers', async () => {
   const { app, server } = await startAppWithFakeServer({ timeoutSec: 0.5 })
@@ -25,14 +25,14 @@ it('reports no connection when a request fails offline', async () => {
   server.stop()
   app.platform.network.setOffline(true)
   expect(
-    (await app.runAction('uploadFile', { bucket, key: 'a', file: createTestFile(1) })).message,
+    (await app.runAction('uploadFile', { bucket, key: 'a', file: writeTestFile(1) })).message,
   ).toBe('No connection')
 })
 
 it('sends nothing to a server with an untrusted certificate', async () => {
   const { cert, key } = await generateCertificates()
   const server = await startFakeS3Server({ cert, key })
-  const app = await createTestApp(server.endpoint)
+  const app = await startTestApp(server.endpoint)
   expect((await app.runAction('listBuckets')).message).toMatch(/^Certificate not trusted\. Install/)
   expect(server.requests).toEqual([])
 })
@@ -44,7 +44,7 @@ it.each([
   const { app, server } = await startAppWithFakeServer()
   server.overrides.Any = () => ({ status, body: `<html>${'<p>Sorry</p>'.repeat(10_000)}</html>` })
   expect(
-    await app.runAction('uploadFile', { bucket, key: 'a', file: createTestFile(1) }),
+    await app.runAction('uploadFile', { bucket, key: 'a', file: writeTestFile(1) }),
   ).toMatchObject({ code })
 })
 

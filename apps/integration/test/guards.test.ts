@@ -5,7 +5,7 @@ import {
   DROP,
   startAppWithFakeServer,
 } from '../support/fakeS3Server'
-import { createTestFile } from '../support/testApp'
+import { writeTestFile } from '../support/testApp'
 
 const ACCESS_DENIED = buildError(403, 'AccessDenied')
 
@@ -91,7 +91,7 @@ describe('a denied check', () => {
   it('does not fail an upload by a write-only key', async () => {
     server.overrides.GetAcl = () => ACCESS_DENIED
     server.overrides.HeadObject = () => ({ status: 403, headers: { server: 'nginx' } })
-    const params = { bucket, key: 'd/a', file: createTestFile(1), acl: 'public-read' }
+    const params = { bucket, key: 'd/a', file: writeTestFile(1), acl: 'public-read' }
     expect(await app.runAction('uploadFile', params)).toMatchObject({ ok: true })
   })
 
@@ -127,7 +127,7 @@ describe('ACLs', () => {
   it('uses the endpoint’s default for an upload, but not for a new bucket', async () => {
     ;({ app, server } = await startAppWithFakeServer({}, { defaultAcl: 'public-read' }))
     await app.createBucket()
-    await app.runAction('uploadFile', { bucket, key: 'a', file: createTestFile(1), acl: null })
+    await app.runAction('uploadFile', { bucket, key: 'a', file: writeTestFile(1), acl: null })
     expect(server.listRequests('CreateBucket')[0].headers['x-amz-acl']).toBeUndefined()
     expect(server.listRequests('PutObject')[0].headers['x-amz-acl']).toBe('public-read')
   })
@@ -145,7 +145,7 @@ describe('ACLs', () => {
     const reply = await app.runAction('uploadFile', {
       bucket,
       key: 'a',
-      file: createTestFile(1),
+      file: writeTestFile(1),
       acl: 'public-read',
     })
     expect(reply.message).toContain('The file was stored, but public-read could not be confirmed.')

@@ -4,7 +4,7 @@ import { createMemoryNetwork } from '@noria/dev/memory/deviceAdapters'
 import { nodeCrypto } from '@noria/dev/node/crypto'
 import { OWNER_LOGIN } from '@noria/dev/testLogins'
 import { buildError } from '../support/fakeS3Server'
-import { createTestApp, createTestFile } from '../support/testApp'
+import { startTestApp, writeTestFile } from '../support/testApp'
 
 const AWS_URL = 'https://s3.eu-west-1.amazonaws.com'
 const R2_URL = 'https://account.r2.cloudflarestorage.com'
@@ -23,7 +23,7 @@ async function createStubbedApp(url, getReply = () => undefined) {
     crypto: nodeCrypto,
     network: createMemoryNetwork(),
   })
-  return { app: await createTestApp({ url, ...OWNER_LOGIN }, { openStore }), requests }
+  return { app: await startTestApp({ url, ...OWNER_LOGIN }, { openStore }), requests }
 }
 
 it.each([
@@ -73,7 +73,7 @@ it('refuses a private upload into a public B2 bucket', async () => {
     'https://s3.us-west-004.backblazeb2.com',
     ({ headers }) => headers['x-amz-acl'] === 'private' && refusal,
   )
-  const reply = await app.runAction('uploadFile', { bucket, key: 'a', file: createTestFile(1) })
+  const reply = await app.runAction('uploadFile', { bucket, key: 'a', file: writeTestFile(1) })
   expect(reply.message).toMatch(
     /^Provider does not support ACLs here\. Files take this bucket's access/,
   )
@@ -95,7 +95,7 @@ it('stores a public upload on a provider without ACLs, and says that it is not p
   const reply = await app.runAction('uploadFile', {
     bucket,
     key: 'a',
-    file: createTestFile(1),
+    file: writeTestFile(1),
     acl: 'public-read',
   })
   expect(reply.message).toContain('The file was stored, but public-read was not applied.')

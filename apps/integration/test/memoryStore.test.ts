@@ -4,7 +4,7 @@ import { createMemoryServer } from '@noria/dev/memory/memoryServer'
 import { nodeCrypto } from '@noria/dev/node/crypto'
 import { DEMO_LOGIN, DEMO_URL } from '@noria/dev/testLogins'
 import { describeStoreContract } from '../support/storeContract'
-import { createTestApp } from '../support/testApp'
+import { startTestApp } from '../support/testApp'
 
 const { openStore, setFault } = createMemoryServer({
   files: { readBytes: readFile, writeBytes: writeFile },
@@ -13,7 +13,7 @@ const { openStore, setFault } = createMemoryServer({
 })
 
 const createApp = (fields) =>
-  createTestApp({ url: DEMO_URL, ...DEMO_LOGIN, ...fields }, { openStore, timeoutSec: 0.1 })
+  startTestApp({ url: DEMO_URL, ...DEMO_LOGIN, ...fields }, { openStore, timeoutSec: 0.1 })
 
 afterEach(() => setFault(undefined))
 

@@ -13,7 +13,7 @@ import {
   startAppWithFakeServer,
   startFakeS3Server,
 } from '../support/fakeS3Server'
-import { createTestFile, waitUntil } from '../support/testApp'
+import { writeTestFile, waitUntil } from '../support/testApp'
 
 const SECRET = 'PlantedSecret0123456789'
 const BUCKET = 'confidential-bucket'
@@ -42,7 +42,7 @@ async function runEveryFlow() {
       await app.runAction('uploadFile', {
         bucket: BUCKET,
         key: 'large',
-        file: createTestFile(6 * MIB),
+        file: writeTestFile(6 * MIB),
       }),
     )
   }

@@ -1,6 +1,6 @@
 import { listenOnLoopback } from '@noria/dev/node/lifecycle'
 import { generateCertificates } from '@noria/dev/s3-servers/certificates'
-import { createRelay } from '@noria/dev/server/relay'
+import { createRelayServer } from '@noria/dev/server/relay'
 import {
   decodeHeader,
   encodeHeader,
@@ -13,7 +13,7 @@ import { addCleanup } from '../support/testApp'
 const PAGE_ORIGIN = 'http://localhost:8081'
 
 async function sendThroughRelay(server, origin) {
-  const relay = createRelay(PAGE_ORIGIN)
+  const relay = createRelayServer(PAGE_ORIGIN)
   const port = await listenOnLoopback(relay)
   addCleanup(() => relay.close().closeAllConnections())
   const request = encodeHeader({ method: 'GET', url: `${server.endpoint.url}/`, headers: {} })

@@ -3,7 +3,7 @@ import { createService } from '@noria/core/service'
 import { startShortcutHost } from '@noria/core/shortcuts/host'
 import { createMemoryMailbox } from '@noria/dev/memory/mailbox'
 import { BUCKET as bucket, STALL, startAppWithFakeServer } from '../support/fakeS3Server'
-import { createTestFile, waitUntil } from '../support/testApp'
+import { writeTestFile, waitUntil } from '../support/testApp'
 
 let app
 let server
@@ -19,7 +19,7 @@ async function startStalledUpload() {
   const upload = app.startAction('uploadFile', {
     bucket,
     key: 'data',
-    file: createTestFile(9 * MIB),
+    file: writeTestFile(9 * MIB),
   })
   await waitUntil(() => server.listRequests('UploadPart').length === 2)
   return upload
@@ -56,7 +56,7 @@ it('stores the Activity entry before it replies', async () => {
 it('reports a finished upload as a success even if no record can be written', async () => {
   app.platform.storage.setItem = () => Promise.reject(new Error('disk error'))
   expect(
-    await app.runAction('uploadFile', { bucket, key: 'data', file: createTestFile(9 * MIB) }),
+    await app.runAction('uploadFile', { bucket, key: 'data', file: writeTestFile(9 * MIB) }),
   ).toMatchObject({ ok: true })
 })
 
@@ -123,7 +123,7 @@ it('reports the size of a transfer as progress', async () => {
 it('completes a multipart upload while timers are frozen', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] })
   expect(
-    await app.runAction('uploadFile', { bucket, key: 'data', file: createTestFile(9 * MIB) }),
+    await app.runAction('uploadFile', { bucket, key: 'data', file: writeTestFile(9 * MIB) }),
   ).toMatchObject({ ok: true })
 })
 

@@ -5,7 +5,7 @@ import { createService } from '@noria/core/service'
 import { BUCKET as bucket, buildError, DROP, startAppWithFakeServer } from '../support/fakeS3Server'
 import {
   createTestDirectory,
-  createTestFile,
+  writeTestFile,
   hashBytes,
   hashFile,
   waitUntil,
@@ -20,7 +20,7 @@ beforeEach(async () => {
 
 const uploadFile = (file, key = 'data') => app.runAction('uploadFile', { bucket, key, file })
 const startLargeUpload = () =>
-  app.startAction('uploadFile', { bucket, key: 'data', file: createTestFile(9 * MIB) })
+  app.startAction('uploadFile', { bucket, key: 'data', file: writeTestFile(9 * MIB) })
 
 function failSecondPart(failureCount, reply) {
   let attemptCount = 0
@@ -30,12 +30,12 @@ function failSecondPart(failureCount, reply) {
 
 describe('a single PUT', () => {
   it('carries a file of exactly 5 MB', async () => {
-    await uploadFile(createTestFile(5 * MIB))
+    await uploadFile(writeTestFile(5 * MIB))
     expect(server.listCallNames()).toEqual(['PutObject'])
   })
 
   it('has a signed MD5, a type and an unsigned payload', async () => {
-    await uploadFile(createTestFile('hello', 'note.txt'))
+    await uploadFile(writeTestFile('hello', 'note.txt'))
     expect(server.requests[0].headers).toMatchObject({
       'content-md5': 'XUFAKrxLKna5cZ2REBfFkg==',
       'content-type': 'text/plain',
@@ -46,24 +46,24 @@ describe('a single PUT', () => {
 
   it('waits past the timeout for a buffered body to cross a slow link', async () => {
     server.overrides.PutObject = (_, getDefaultReply) => setTimeout(6000, getDefaultReply())
-    expect(await uploadFile(createTestFile(4 * MIB))).toMatchObject({ ok: true })
+    expect(await uploadFile(writeTestFile(4 * MIB))).toMatchObject({ ok: true })
   })
 
   it('is not retried', async () => {
     server.overrides.PutObject = () => buildError(500, 'InternalError')
-    expect(await uploadFile(createTestFile(10))).toMatchObject({ code: 'server_error' })
+    expect(await uploadFile(writeTestFile(10))).toMatchObject({ code: 'server_error' })
     expect(server.listCallNames()).toEqual(['PutObject'])
   })
 
   it('may have completed if its reply is lost', async () => {
     server.overrides.PutObject = () => DROP
-    expect((await uploadFile(createTestFile(10))).message).toContain(
+    expect((await uploadFile(writeTestFile(10))).message).toContain(
       'The upload may have completed.',
     )
   })
 
   it('gets a unique name under a key that ends in a slash', async () => {
-    const file = createTestFile('pixels', 'IMG 1.jpeg')
+    const file = writeTestFile('pixels', 'IMG 1.jpeg')
     const replies = await Promise.all([uploadFile(file, 'shots/'), uploadFile(file, 'shots/')])
     expect(replies[0].value).toMatch(/^shots\/IMG 1-\d{8}T\d{6}Z-[a-z0-9]{6}\.jpeg$/)
     expect([...server.objects.keys()].sort()).toEqual(replies.map(({ value }) => value).sort())
@@ -72,7 +72,7 @@ describe('a single PUT', () => {
 
 describe('a multipart upload', () => {
   it('uses 8 MB parts', async () => {
-    await uploadFile(createTestFile(17 * MIB))
+    await uploadFile(writeTestFile(17 * MIB))
     const partSizes = server.listRequests('UploadPart').map(({ body }) => body.length / MIB)
     expect(partSizes.sort()).toEqual([1, 8, 8])
   })
@@ -83,7 +83,7 @@ describe('a multipart upload', () => {
     ['a reply without an ETag', {}],
   ])('survives a part that twice gets %s', async (_, reply) => {
     failSecondPart(2, reply)
-    const file = createTestFile(9 * MIB)
+    const file = writeTestFile(9 * MIB)
     expect(await uploadFile(file)).toEqual({ ok: true, value: 'data' })
     expect(hashBytes(server.objects.get('data'))).toBe(hashFile(file))
   })
@@ -141,7 +141,7 @@ describe('a multipart upload', () => {
     ['shrinks', (file) => truncateSync(file, MIB)],
     ['grows', (file) => appendFileSync(file, 'more')],
   ])('stores nothing if the source %s', async (_, changeFile) => {
-    const file = createTestFile(9 * MIB)
+    const file = writeTestFile(9 * MIB)
     server.overrides.Initiate = (_request, getDefaultReply) => {
       changeFile(file)
       return getDefaultReply()
@@ -153,7 +153,7 @@ describe('a multipart upload', () => {
   it('in the app, holds its retry until the app is in the foreground', async () => {
     failSecondPart(1, DROP)
     app.platform.appState.setForeground(false)
-    const file = { path: createTestFile(9 * MIB), name: 'data' }
+    const file = { path: writeTestFile(9 * MIB), name: 'data' }
     const upload = app.service.runOperation('uploadFile', { bucket, key: 'data', file }, app)
     await waitUntil(() => server.listRequests('UploadPart').length === 2)
     await setTimeout(300)
@@ -187,7 +187,7 @@ describe('the cleanup on start', () => {
 
 describe('refused before any request', () => {
   function createOversizedFile() {
-    const path = createTestFile('')
+    const path = writeTestFile('')
     truncateSync(path, 5 * GIB + 1)
     return path
   }

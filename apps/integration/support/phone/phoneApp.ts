@@ -1,10 +1,10 @@
 import { createPhonePlatform } from '@noria/mobile/src/adapters/platform'
-import { createTestApp } from '../testApp'
+import { startTestApp } from '../testApp'
 import { phone } from './phoneState'
 
 /** A fresh install on the real phone adapters, over the doubles of `os`. */
 export function createPhoneApp(os, endpointForm, options) {
   phone.os = os
   phone.storage.clear()
-  return createTestApp(endpointForm, { ...createPhonePlatform(), ...options })
+  return startTestApp(endpointForm, { ...createPhonePlatform(), ...options })
 }

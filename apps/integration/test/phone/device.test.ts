@@ -5,7 +5,7 @@ import { phoneDevice } from '@noria/mobile/src/adapters/device'
 import { BUCKET as bucket, startFakeS3Server } from '../../support/fakeS3Server'
 import { createPhoneApp } from '../../support/phone/phoneApp'
 import { phone } from '../../support/phone/phoneState'
-import { createTestFile, hashBytes, hashFile } from '../../support/testApp'
+import { writeTestFile, hashBytes, hashFile } from '../../support/testApp'
 
 const { getDocumentAsync } = jest.requireMock('expo-document-picker')
 const { launchImageLibrary } = jest.requireMock('react-native-image-picker')
@@ -31,7 +31,7 @@ afterEach(() => jest.useRealTimers())
 it.each([{}, { cannotSeek: true }, { hasUnknownSize: true }])(
   'uploads a content:// document whole, and keeps the original, given the faults %j',
   async (faults) => {
-    const originalPath = createTestFile(9 * MIB)
+    const originalPath = writeTestFile(9 * MIB)
     phone.faults = faults
     phone.pathByContentUri.set('content://documents/1', originalPath)
     const { storedHash } = await uploadPickedDocument('android', 'content://documents/1')
@@ -40,20 +40,20 @@ it.each([{}, { cannotSeek: true }, { hasUnknownSize: true }])(
 )
 
 it('keeps an Android original that is picked as a file:// URI', async () => {
-  const originalPath = createTestFile('content')
+  const originalPath = writeTestFile('content')
   await uploadPickedDocument('android', pathToFileURL(originalPath).href)
   expect(existsSync(originalPath)).toBe(true)
 })
 
 it('deletes the copy that the iOS picker made, once it is uploaded', async () => {
-  const inboxPath = createTestFile('content', 'my report #1.pdf')
+  const inboxPath = writeTestFile('content', 'my report #1.pdf')
   const { file } = await uploadPickedDocument('ios', pathToFileURL(inboxPath).href)
   expect([existsSync(inboxPath), existsSync(file.path)]).toEqual([false, false])
 })
 
 it('gives a picked photo a real MIME type', async () => {
   launchImageLibrary.mockResolvedValue({
-    assets: [{ uri: pathToFileURL(createTestFile(1)).href, fileName: 'a.jpg', type: 'image/jpg' }],
+    assets: [{ uri: pathToFileURL(writeTestFile(1)).href, fileName: 'a.jpg', type: 'image/jpg' }],
   })
   expect(await phoneDevice.pickPhotos()).toMatchObject([{ name: 'a.jpg', mimeType: 'image/jpeg' }])
 })

@@ -12,7 +12,7 @@ import {
 } from '../../support/fakeS3Server'
 import { createPhoneApp } from '../../support/phone/phoneApp'
 import { phone } from '../../support/phone/phoneState'
-import { createTestFile, hashBytes, hashFile, waitUntil } from '../../support/testApp'
+import { writeTestFile, hashBytes, hashFile, waitUntil } from '../../support/testApp'
 
 let app
 let server
@@ -24,7 +24,7 @@ async function startPhone(os, certificate) {
 }
 
 const uploadData = (content, name) =>
-  app.runAction('uploadFile', { bucket, key: 'data', file: createTestFile(content, name) })
+  app.runAction('uploadFile', { bucket, key: 'data', file: writeTestFile(content, name) })
 const downloadData = () => app.runAction('downloadFile', { bucket, key: 'data' })
 const getStoredText = () => server.objects.get('data').toString()
 

@@ -8,7 +8,7 @@ import { convertPathToUri } from './fileUris'
 import { network } from './network'
 import { pickDocuments, pickPhotos } from './pickers'
 
-const KEEP_AWAKE_TAG = 'transfers'
+const WAKE_LOCK_TAG = 'transfers'
 
 export const phoneDevice: Device = {
   appVersion: Constants.expoConfig?.version ?? '',
@@ -29,7 +29,7 @@ export const phoneDevice: Device = {
   setKeepAwake(isEnabled) {
     const change = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake
     // Both reject on Android while no activity is attached, when there is no screen to keep awake.
-    void Promise.allSettled([change(KEEP_AWAKE_TAG)])
+    void Promise.allSettled([change(WAKE_LOCK_TAG)])
   },
   applyAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),

@@ -1,4 +1,4 @@
-import type { StorageAdapter } from '@noria/core/adapters/storage'
+import type { KeyValueAdapter } from '@noria/core/adapters/storage'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 function listReplicaKeys(key: string): string[] {
@@ -9,7 +9,7 @@ function listReplicaKeys(key: string): string[] {
  * After one failed read, AsyncStorage on iOS forgets the key and returns null from then on. Each
  * value is therefore stored twice, and a null that follows a failure counts as that failure.
  */
-export function createStorage(): StorageAdapter {
+export function createStorage(): KeyValueAdapter {
   const readErrorByKey = new Map<string, unknown>()
 
   return {

@@ -1,7 +1,7 @@
 import type { Transfer, TransferRequest } from '@noria/core/operations/transferQueue'
 import { useSyncExternalStore } from 'react'
 import { useShowToast } from '../components/feedback/ToastHost'
-import { formatCount } from '../lib/format'
+import { pluralizeCount } from '../lib/format'
 import { useDevice, useService } from './useService'
 
 /** Renders again on every progress update. */
@@ -45,7 +45,7 @@ export function useTransferActions(): TransferActions {
     const wasDelivered = await shareDownloads(batch)
     if (!wasDelivered || batch.some(({ status }) => status !== 'succeeded')) return
     const uploadCount = batch.filter(({ request }) => request.direction === 'upload').length
-    if (uploadCount > 0) showToast(`Uploaded ${formatCount(uploadCount, 'file')}`)
+    if (uploadCount > 0) showToast(`Uploaded ${pluralizeCount(uploadCount, 'file')}`)
     // After the last retry of a batch, its earlier results have served their purpose too.
     const isQueueComplete = queue
       .getTransfers()

@@ -3,14 +3,14 @@ import { isToday } from 'date-fns/isToday'
 import { isValid } from 'date-fns/isValid'
 import { isYesterday } from 'date-fns/isYesterday'
 
-export function formatCount(count: number, noun: string): string {
+export function pluralizeCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`
 }
 
 /** For example: “a.jpg” and 2 others. */
 export function formatNames([firstName, ...otherNames]: string[]): string {
   return otherNames.length > 0
-    ? `“${firstName}” and ${formatCount(otherNames.length, 'other')}`
+    ? `“${firstName}” and ${pluralizeCount(otherNames.length, 'other')}`
     : `“${firstName}”`
 }
 

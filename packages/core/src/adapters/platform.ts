@@ -1,8 +1,8 @@
 import type { StoreFactory } from '../s3/objectStore'
-import type { CryptoAdapter } from './crypto'
+import type { CryptoPrimitives } from './crypto'
 import type { AppStateAdapter, NetworkAdapter } from './deviceState'
 import type { FileSystemAdapter } from './fileSystem'
-import type { SecretsAdapter, StorageAdapter } from './storage'
+import type { SecretsAdapter, KeyValueAdapter } from './storage'
 import type { Telemetry } from './telemetry'
 
 /** Limits on all transfers together. Each byte limit must be at least one upload part. */
@@ -18,12 +18,12 @@ export type TransferLimits = {
 /** Everything that an entry point hands to `createService`. */
 export type Platform = {
   appState: AppStateAdapter
-  crypto: CryptoAdapter
+  crypto: CryptoPrimitives
   fileSystem: FileSystemAdapter
   network: NetworkAdapter
   openStore: StoreFactory
   secrets: SecretsAdapter
-  storage: StorageAdapter
+  storage: KeyValueAdapter
   telemetry: Telemetry
   transferLimits: TransferLimits
 }

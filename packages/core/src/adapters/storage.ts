@@ -1,5 +1,5 @@
 /** Plain storage. `getItem` returns null only for a key that was never written. */
-export interface StorageAdapter {
+export interface KeyValueAdapter {
   getItem(key: string): Promise<string | null>
   /** Replaces the value atomically. */
   setItem(key: string, value: string): Promise<void>

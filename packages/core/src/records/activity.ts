@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import type { StorageAdapter } from '../adapters/storage'
+import type { KeyValueAdapter } from '../adapters/storage'
 import { createRecordStore, type RecordControls } from './recordStore'
 
 export const MAX_ACTIVITY_ENTRIES = 200
@@ -47,7 +47,7 @@ export function isActivityAction(name: string): name is ActivityAction {
   return activityActionSchema.safeParse(name).success
 }
 
-export function createActivityStore(storage: StorageAdapter): ActivityStore {
+export function createActivityStore(storage: KeyValueAdapter): ActivityStore {
   const record = createRecordStore<ActivityEntry[]>({
     storage,
     key: 'noria.activity',

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import type { StorageAdapter } from '../adapters/storage'
+import type { KeyValueAdapter } from '../adapters/storage'
 import { createRecordStore } from './recordStore'
 
 const openUploadSchema = z.object({
@@ -22,7 +22,7 @@ export type OpenUploadStore = {
   listAbandonedUploads(): Promise<OpenUpload[]>
 }
 
-export function createOpenUploadStore(storage: StorageAdapter): OpenUploadStore {
+export function createOpenUploadStore(storage: KeyValueAdapter): OpenUploadStore {
   const record = createRecordStore<OpenUpload[]>({
     storage,
     key: 'noria.openUploads',

@@ -2,13 +2,13 @@ import { Mutex } from 'async-mutex'
 import mitt from 'mitt'
 import * as z from 'zod'
 import type { Unsubscribe } from '../adapters/deviceState'
-import type { StorageAdapter } from '../adapters/storage'
+import type { KeyValueAdapter } from '../adapters/storage'
 import { NoriaError } from '../lib/error'
 
 const FORMAT_VERSION = 1
 
 type RecordOptions<T> = {
-  storage: StorageAdapter
+  storage: KeyValueAdapter
   key: string
   schema: z.ZodType<T>
   createDefault: () => T

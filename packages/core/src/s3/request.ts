@@ -1,5 +1,5 @@
 import { base64, hex } from '@scure/base'
-import type { CryptoAdapter } from '../adapters/crypto'
+import type { CryptoPrimitives } from '../adapters/crypto'
 import type { HttpHeaders, HttpMethod } from '../adapters/http'
 import type { Acl } from './acl'
 import { type Address, resolveAddress } from './addressing'
@@ -8,7 +8,7 @@ import type { Connection, UploadBody } from './objectStore'
 import {
   buildAuthorization,
   buildPresignedQuery,
-  formatTimestamp,
+  formatBasicTimestamp,
   type SigningContext,
   UNSIGNED_PAYLOAD,
 } from './signer'
@@ -27,9 +27,9 @@ export type S3Request = {
 
 export type SignedRequest = { method: HttpMethod; url: string; headers: HttpHeaders }
 
-function createSigningContext(connection: Connection, crypto: CryptoAdapter): SigningContext {
+function createSigningContext(connection: Connection, crypto: CryptoPrimitives): SigningContext {
   const { accessKeyId, secretKey, region } = connection
-  const timestamp = formatTimestamp(new Date())
+  const timestamp = formatBasicTimestamp(new Date())
   return { crypto, accessKeyId, secretKey, region, service: 's3', timestamp }
 }
 
@@ -37,14 +37,14 @@ function formatUrl({ host, path }: Address, query: string): string {
   return query ? `https://${host}${path}?${query}` : `https://${host}${path}`
 }
 
-function computeBodyMd5(body: string | UploadBody, crypto: CryptoAdapter): Uint8Array {
+function computeBodyMd5(body: string | UploadBody, crypto: CryptoPrimitives): Uint8Array {
   return typeof body === 'string' ? crypto.computeHash('md5', body) : hex.decode(body.md5)
 }
 
 export function signRequest(
   request: S3Request,
   connection: Connection,
-  crypto: CryptoAdapter,
+  crypto: CryptoPrimitives,
 ): SignedRequest {
   const { method, acl, body = '' } = request
   const context = createSigningContext(connection, crypto)
@@ -75,7 +75,7 @@ export function signRequest(
 export function buildObjectUrl(
   { bucket, key, expiresSec }: { bucket: string; key: string; expiresSec?: number },
   connection: Connection,
-  crypto: CryptoAdapter,
+  crypto: CryptoPrimitives,
 ): string {
   const address = resolveAddress(connection, { bucket, key })
   if (expiresSec === undefined) return formatUrl(address, '')

@@ -1,5 +1,5 @@
 import { hex } from '@scure/base'
-import type { CryptoAdapter } from '../adapters/crypto'
+import type { CryptoPrimitives } from '../adapters/crypto'
 import type { HttpHeaders } from '../adapters/http'
 import { encodeQuery } from './encoding'
 
@@ -17,17 +17,17 @@ export type SignableRequest = {
 }
 
 export type SigningContext = {
-  crypto: CryptoAdapter
+  crypto: CryptoPrimitives
   accessKeyId: string
   secretKey: string
   region: string
   service: string
-  /** From `formatTimestamp`. */
+  /** From `formatBasicTimestamp`. */
   timestamp: string
 }
 
 /** Formats `date` as ISO 8601 basic, such as 20130524T000000Z. */
-export function formatTimestamp(date: Date): string {
+export function formatBasicTimestamp(date: Date): string {
   return date.toISOString().replace(/[-:]|\.\d{3}/g, '')
 }
 

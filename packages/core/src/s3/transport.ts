@@ -1,4 +1,4 @@
-import type { CryptoAdapter } from '../adapters/crypto'
+import type { CryptoPrimitives } from '../adapters/crypto'
 import type { NetworkAdapter } from '../adapters/deviceState'
 import type { DownloadRequest, HttpAdapter, HttpRequest, HttpResponse } from '../adapters/http'
 import { NoriaError } from '../lib/error'
@@ -17,7 +17,7 @@ const NO_CACHE_HEADERS = { 'cache-control': 'no-cache, no-store' }
 
 export type TransportAdapters = {
   http: HttpAdapter
-  crypto: CryptoAdapter
+  crypto: CryptoPrimitives
   network: NetworkAdapter
 }
 

@@ -53,6 +53,6 @@ export function requireRoot(xml: string, rootName: string): XmlElement {
   throw new NoriaError(isTruncated ? 'incomplete_response' : 'not_s3')
 }
 
-export function escapeXml(text: string): string {
+export function escapeXmlText(text: string): string {
   return text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`)
 }

@@ -1,4 +1,4 @@
-import type { CryptoAdapter } from '../adapters/crypto'
+import type { CryptoPrimitives } from '../adapters/crypto'
 import type { FileSystemAdapter } from '../adapters/fileSystem'
 import type { OpenUploadStore } from '../records/openUploads'
 import type { ObjectStore } from '../s3/objectStore'
@@ -9,7 +9,7 @@ import type { TemporaryFiles } from './temporaryFiles'
 /** What all the transfers of one service share. */
 export type TransferResources = {
   budget: TransferBudget
-  crypto: CryptoAdapter
+  crypto: CryptoPrimitives
   fileSystem: FileSystemAdapter
   openUploads: OpenUploadStore
   temporaryFiles: TemporaryFiles

@@ -8,7 +8,7 @@ import type { ObjectContent } from '../s3/objectStore'
 import type { TransferContext } from './context'
 import { diagnoseWriteFailure } from './diskSpace'
 import { type DownloadCheckpoint, type ObjectVersion, planDownload } from './partialDownload'
-import { createProgressTracker } from './progress'
+import { createProgressAggregator } from './progress'
 import {
   assertFileSize,
   type BodyRequest,
@@ -143,7 +143,7 @@ export async function downloadObject(
   }
 
   function createAttempt(): Attempt {
-    const progress = createProgressTracker(context.onProgress)
+    const progress = createProgressAggregator(context.onProgress)
     return { ...context, bucket, key, directory, checkpoint, progress }
   }
 

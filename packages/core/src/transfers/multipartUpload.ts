@@ -1,5 +1,5 @@
 import { hex } from '@scure/base'
-import type { CryptoAdapter } from '../adapters/crypto'
+import type { CryptoPrimitives } from '../adapters/crypto'
 import type { ByteRange } from '../adapters/fileSystem'
 import { waitWithGracePeriod } from '../lib/abort'
 import { hasErrorCode } from '../lib/error'
@@ -47,7 +47,7 @@ function uploadPart(
   })
 }
 
-function computeMultipartEtag(crypto: CryptoAdapter, parts: UploadedPart[]): string {
+function computeMultipartEtag(crypto: CryptoPrimitives, parts: UploadedPart[]): string {
   const partDigests = hex.decode(parts.map(({ md5 }) => md5).join(''))
   return `${hex.encode(crypto.computeHash('md5', partDigests))}-${parts.length}`
 }

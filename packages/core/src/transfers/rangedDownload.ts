@@ -7,13 +7,13 @@ import type { ObjectContent } from '../s3/objectStore'
 import type { TransferContext } from './context'
 import { assertFreeSpace } from './diskSpace'
 import type { PartialDownload, PlannedRange } from './partialDownload'
-import type { ProgressTracker } from './progress'
+import type { ProgressAggregator } from './progress'
 import { getRangeLength } from './ranges'
 
 export type DownloadJob = TransferContext & {
   bucket: string
   key: string
-  progress: ProgressTracker
+  progress: ProgressAggregator
 }
 
 /** A response, and the file that holds its body. */

@@ -4,7 +4,7 @@ import type { ObjectMetadata, UploadBody } from '../s3/objectStore'
 import type { BudgetClaim } from './budget'
 import type { TransferContext } from './context'
 import { diagnoseWriteFailure } from './diskSpace'
-import type { ProgressTracker } from './progress'
+import type { ProgressAggregator } from './progress'
 import { getRangeLength } from './ranges'
 
 export type UploadJob = ObjectMetadata & {
@@ -13,7 +13,7 @@ export type UploadJob = ObjectMetadata & {
   sourcePath: string
   size: number
   stagingDirectory: string
-  progress: ProgressTracker
+  progress: ProgressAggregator
 }
 
 export function getSourceSize(fileSystem: FileSystemAdapter, sourcePath: string): Promise<number> {

@@ -4,7 +4,7 @@ import { GIB, MIB } from '../lib/units'
 import type { TransferContext } from './context'
 import { annotateLostResponse } from './lostResponse'
 import { uploadMultipart } from './multipartUpload'
-import { createProgressTracker } from './progress'
+import { createProgressAggregator } from './progress'
 import { assertSourceUnchanged, getSourceSize, runWithStagedBody, type UploadJob } from './staging'
 
 const MAX_SINGLE_PUT_BYTES = 5 * MIB
@@ -70,7 +70,7 @@ export async function uploadObject(
   request: UploadRequest,
 ): Promise<void> {
   const { size } = request
-  const progress = createProgressTracker(context.onProgress)
+  const progress = createProgressAggregator(context.onProgress)
   progress.setTotalBytes(size)
 
   const upload = size <= MAX_SINGLE_PUT_BYTES ? uploadSinglePut : uploadMultipart

@@ -16,10 +16,10 @@ import { Text } from '../controls/Text'
 import { AlertIcon, SuccessIcon } from '../icons'
 
 /** `danger` is only for an error that has no screen or sheet left to stay in. */
-type ToastTone = 'ok' | 'danger'
-type ShowToast = (message: string, tone?: ToastTone) => void
+type ToastSeverity = 'ok' | 'danger'
+type ShowToast = (message: string, tone?: ToastSeverity) => void
 
-const DURATIONS_MS: Record<ToastTone, number> = { ok: 2400, danger: 7000 }
+const DURATIONS_MS: Record<ToastSeverity, number> = { ok: 2400, danger: 7000 }
 
 const ShowToastContext = createContext<ShowToast>(() => {
   throw new Error('ShowToastContext has no provider')
@@ -33,7 +33,7 @@ export function ToastHost({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles()
   const colors = useColors()
   const insets = useSafeAreaInsets()
-  const [toast, setToast] = useState<{ message: string; tone: ToastTone }>()
+  const [toast, setToast] = useState<{ message: string; tone: ToastSeverity }>()
   const showToast = useCallback<ShowToast>(
     (message, tone = 'ok') => setToast({ message, tone }),
     [],

@@ -7,8 +7,8 @@ import {
   useState,
 } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
+import { SheetContainer } from './SheetContainer'
 import { OpenSheetContext, type SheetRequest } from './sheetContext'
-import { SheetFrame } from './SheetFrame'
 
 type MountedSheet = {
   id: number
@@ -74,7 +74,7 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
         {children}
       </View>
       {sheets.map(({ content, ...sheet }) => (
-        <SheetFrame
+        <SheetContainer
           key={sheet.id}
           {...sheet}
           frame={frame}
@@ -82,7 +82,7 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
           onClosed={removeSheet}
         >
           {content}
-        </SheetFrame>
+        </SheetContainer>
       ))}
     </OpenSheetContext>
   )

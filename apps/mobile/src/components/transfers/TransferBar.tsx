@@ -11,7 +11,7 @@ import { Text } from '../controls/Text'
 import { Touchable } from '../controls/Touchable'
 import { AlertIcon, CloseIcon, RetryIcon, SuccessIcon } from '../icons'
 import { PillBar } from '../layout/PillBar'
-import { ProgressRing } from './ProgressRing'
+import { TransferRing } from './TransferRing'
 import { describeQueue, getProgressRatio } from './transferText'
 
 /** Sits above the tab bar while there are transfers, and opens their list. */
@@ -43,7 +43,7 @@ export function TransferBar(): ReactElement | null {
     const ratioSum = transfers.reduce((sum, transfer) => sum + getProgressRatio(transfer), 0)
     return (
       <PillBar style={styles.bar}>
-        <ProgressRing ratio={ratioSum / transfers.length} />
+        <TransferRing ratio={ratioSum / transfers.length} />
         {summary}
         <Touchable
           label="Cancel transfers"

@@ -1,7 +1,7 @@
 import { getBaseName } from '@noria/core/lib/fileNames'
 import { isActiveTransfer, type Transfer } from '@noria/core/operations/transferQueue'
 import prettyBytes from 'pretty-bytes'
-import { formatCount, joinDetails } from '../../lib/format'
+import { pluralizeCount, joinDetails } from '../../lib/format'
 
 const ACTIVE_VERBS = { upload: 'Uploading', download: 'Downloading' }
 const FINISHED_VERBS = { upload: 'Uploaded', download: 'Downloaded' }
@@ -51,7 +51,7 @@ export function describeQueue(transfers: Transfer[]): { title: string; detail: s
   const [first] = transfers
   if (!first || transfers.length > 1)
     return {
-      title: verb + formatCount(transfers.length, 'file'),
+      title: verb + pluralizeCount(transfers.length, 'file'),
       detail: summarizeTransfers(transfers),
     }
   return {

@@ -6,12 +6,12 @@ import { Section } from '../../components/form/Section'
 import { SuccessIcon } from '../../components/icons'
 import { formatDateTime, formatDuration } from '../../lib/format'
 
-export const SOURCE_LABELS: Record<OperationSource, string> = { app: 'App', shortcut: 'Shortcut' }
+export const SOURCE_NAMES: Record<OperationSource, string> = { app: 'App', shortcut: 'Shortcut' }
 
 export function ActivityDetails({ entry }: { entry: ActivityEntry }): ReactElement {
   const facts = {
     Endpoint: entry.endpointName,
-    Source: SOURCE_LABELS[entry.source],
+    Source: SOURCE_NAMES[entry.source],
     Time: formatDateTime(entry.at),
     Duration: formatDuration(entry.durationMs),
   }

@@ -12,7 +12,7 @@ import { useDialogs } from '../../components/sheets/useDialogs'
 import { useActivity } from '../../hooks/useRecords'
 import { useService } from '../../hooks/useService'
 import { formatDay } from '../../lib/format'
-import { ActivityRow } from './ActivityRow'
+import { ActivityEntryRow } from './ActivityEntryRow'
 
 type ActivityItem = { entry: ActivityEntry; startsDay: boolean }
 
@@ -31,7 +31,7 @@ function renderItem({ item: { entry, startsDay } }: { item: ActivityItem }): Rea
           {formatDay(entry.at)}
         </Text>
       )}
-      <ActivityRow entry={entry} />
+      <ActivityEntryRow entry={entry} />
     </>
   )
 }

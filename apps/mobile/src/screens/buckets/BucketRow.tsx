@@ -5,7 +5,7 @@ import type { ReactElement } from 'react'
 import { useChangeAcl } from '../../components/acl/ChangeAclSheet'
 import { RoundButton } from '../../components/controls/RoundButton'
 import { BucketIcon, DeleteIcon, LockIcon, MoreIcon } from '../../components/icons'
-import { ListRow } from '../../components/layout/ListRow'
+import { ItemRow } from '../../components/layout/ItemRow'
 import { useDialogs } from '../../components/sheets/useDialogs'
 import { useOffline } from '../../hooks/useOffline'
 import { useService } from '../../hooks/useService'
@@ -43,7 +43,7 @@ export function BucketRow({
 
   const createdText = formatDate(creationDate)
   return (
-    <ListRow
+    <ItemRow
       icon={BucketIcon}
       iconTone="accent"
       title={name}

@@ -10,7 +10,7 @@ import { List } from '../../components/layout/List'
 import { Screen } from '../../components/layout/Screen'
 import { useOpenSheet } from '../../components/sheets/sheetContext'
 import { useOffline } from '../../hooks/useOffline'
-import { formatCount } from '../../lib/format'
+import { pluralizeCount } from '../../lib/format'
 import { BucketRow } from './BucketRow'
 import { EndpointSwitcher } from './EndpointSwitcher'
 import { ListingFailure } from './ListingFailure'
@@ -47,7 +47,7 @@ export function BucketsScreen({ endpoint }: { endpoint: Endpoint }): ReactElemen
   return (
     <Screen
       title="Browser"
-      subtitle={buckets ? formatCount(buckets.length, 'bucket') : 'Your buckets and files'}
+      subtitle={buckets ? pluralizeCount(buckets.length, 'bucket') : 'Your buckets and files'}
       actions={
         <RoundButton
           label="New bucket"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { PillButton } from '../../components/controls/PillButton'
 import { ErrorNotice, Notice } from '../../components/feedback/Notice'
 import { InfoIcon, SuccessIcon } from '../../components/icons'
-import { formatCount } from '../../lib/format'
+import { pluralizeCount } from '../../lib/format'
 
 type Props = { test: ConnectionTest; onUseRegion: (region: string) => void }
 
@@ -19,7 +19,7 @@ export function TestResult({ test, onUseRegion }: Props): ReactElement {
       <Notice
         icon={SuccessIcon}
         tone="ok"
-        message={`Found ${formatCount(test.bucketCount, 'bucket')}`}
+        message={`Found ${pluralizeCount(test.bucketCount, 'bucket')}`}
         hint={hint}
       />
     )

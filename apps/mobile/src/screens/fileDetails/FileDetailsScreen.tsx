@@ -21,7 +21,7 @@ import { formatCurrentAcl, useCurrentAcl } from '../../hooks/useCurrentAcl'
 import { useOffline } from '../../hooks/useOffline'
 import { useRefreshAfterOperation } from '../../hooks/useRefreshAfterOperation'
 import { useService } from '../../hooks/useService'
-import { formatCount, formatDateTime } from '../../lib/format'
+import { pluralizeCount, formatDateTime } from '../../lib/format'
 import { useFileActions } from '../files/useFileActions'
 import { FilePreviewPanel } from './FilePreviewPanel'
 
@@ -31,8 +31,8 @@ type Props = { endpoint: Endpoint; bucket: string; object: ObjectItem }
 
 function formatExactSize(size: number): string {
   return size < 1000
-    ? formatCount(size, 'byte')
-    : `${prettyBytes(size)} (${formatCount(size, 'byte')})`
+    ? pluralizeCount(size, 'byte')
+    : `${prettyBytes(size)} (${pluralizeCount(size, 'byte')})`
 }
 
 export function FileDetailsScreen({ endpoint, bucket, object }: Props): ReactElement {

@@ -11,7 +11,7 @@ import { List } from '../../components/layout/List'
 import { Screen } from '../../components/layout/Screen'
 import { useDialogs } from '../../components/sheets/useDialogs'
 import { useOffline } from '../../hooks/useOffline'
-import { formatCount } from '../../lib/format'
+import { pluralizeCount } from '../../lib/format'
 import { BatchToolbar } from './BatchToolbar'
 import { ListingPlaceholder } from './ListingPlaceholder'
 import { ListingRow } from './ListingRow'
@@ -24,7 +24,7 @@ import { useUploadFlow } from './useUploadFlow'
 
 function describeListing({ items, hasMore, error }: Listing): string {
   if (!items) return error ? 'Not loaded' : 'Loading…'
-  return formatCount(items.length, 'item') + (hasMore ? ' so far' : '')
+  return pluralizeCount(items.length, 'item') + (hasMore ? ' so far' : '')
 }
 
 export function FilesScreen(location: DirectoryLocation): ReactElement {

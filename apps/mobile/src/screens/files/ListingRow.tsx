@@ -3,7 +3,7 @@ import prettyBytes from 'pretty-bytes'
 import type { ReactElement } from 'react'
 import { RoundButton } from '../../components/controls/RoundButton'
 import { CheckIcon, DirectoryIcon, MoreIcon, UnselectedIcon } from '../../components/icons'
-import { ListRow } from '../../components/layout/ListRow'
+import { ItemRow } from '../../components/layout/ItemRow'
 import { useDialogs } from '../../components/sheets/useDialogs'
 import { useOffline } from '../../hooks/useOffline'
 import { formatDate, joinDetails } from '../../lib/format'
@@ -23,7 +23,7 @@ export function ListingRow({ bucket, prefix, item, selection, actions }: Props):
   if (typeof item === 'string') {
     const directoryName = item.slice(prefix.length, -1) || '/'
     return (
-      <ListRow
+      <ItemRow
         icon={DirectoryIcon}
         iconTone="accent"
         title={directoryName}
@@ -39,7 +39,7 @@ export function ListingRow({ bucket, prefix, item, selection, actions }: Props):
   if (selectedKeys) {
     const isSelected = selectedKeys.has(item.key)
     return (
-      <ListRow
+      <ItemRow
         role="checkbox"
         aria-checked={isSelected}
 
@@ -53,7 +53,7 @@ export function ListingRow({ bucket, prefix, item, selection, actions }: Props):
     )
   }
   return (
-    <ListRow
+    <ItemRow
       icon={getFileIcon(item.key)}
       iconTone="muted"
       title={title}

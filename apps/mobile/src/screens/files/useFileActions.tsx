@@ -9,7 +9,7 @@ import { useOpenSheet } from '../../components/sheets/sheetContext'
 import { useDialogs } from '../../components/sheets/useDialogs'
 import { useService } from '../../hooks/useService'
 import { useTransferActions } from '../../hooks/useTransfers'
-import { formatCount } from '../../lib/format'
+import { pluralizeCount } from '../../lib/format'
 import { LinkSheet } from './LinkSheet'
 
 export type FileActions = {
@@ -39,7 +39,7 @@ export function useFileActions(endpoint: Endpoint, bucket: string): FileActions 
   }
 
   function confirmDelete(keys: string[]): Promise<boolean> {
-    const countText = formatCount(keys.length, 'file')
+    const countText = pluralizeCount(keys.length, 'file')
     return askToConfirm({
       title: keys.length === 1 ? `Delete “${getBaseName(keys.join())}”?` : `Delete ${countText}?`,
       message: 'Noria cannot bring a deleted file back.',

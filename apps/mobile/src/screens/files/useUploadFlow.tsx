@@ -6,7 +6,7 @@ import { useDialogs } from '../../components/sheets/useDialogs'
 import { type AsyncAction, useAsyncAction } from '../../hooks/useAsyncAction'
 import { useDevice } from '../../hooks/useService'
 import { useTransferActions } from '../../hooks/useTransfers'
-import { formatCount } from '../../lib/format'
+import { pluralizeCount } from '../../lib/format'
 import { UploadSheet } from './UploadSheet'
 import type { DirectoryLocation } from './useListing'
 
@@ -20,7 +20,7 @@ export function useUploadFlow(location: DirectoryLocation): AsyncAction<[]> {
   async function uploadFiles(files: SourceFile[]): Promise<void> {
     if (files.length === 0) return
     const requests = await openSheet<TransferRequest[]>({
-      title: `Upload ${formatCount(files.length, 'file')}`,
+      title: `Upload ${pluralizeCount(files.length, 'file')}`,
       isForm: true,
       render: (close) => <UploadSheet {...location} files={files} onClose={close} />,
     })

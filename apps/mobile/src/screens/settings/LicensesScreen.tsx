@@ -3,8 +3,8 @@ import licenses from '../../../assets/licenses.json'
 import { PillButton } from '../../components/controls/PillButton'
 import { Text } from '../../components/controls/Text'
 import { LicenseIcon } from '../../components/icons'
+import { ItemRow } from '../../components/layout/ItemRow'
 import { List } from '../../components/layout/List'
-import { ListRow } from '../../components/layout/ListRow'
 import { Screen } from '../../components/layout/Screen'
 import { useOpenSheet } from '../../components/sheets/sheetContext'
 
@@ -34,7 +34,7 @@ export function LicensesScreen(): ReactElement {
         data={licenses.packages}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
-          <ListRow
+          <ItemRow
             icon={LicenseIcon}
             iconTone="muted"
             title={item.name}

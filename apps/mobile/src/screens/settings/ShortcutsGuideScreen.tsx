@@ -5,7 +5,7 @@ import { TextRow } from '../../components/form/rows'
 import { Section } from '../../components/form/Section'
 import { Screen } from '../../components/layout/Screen'
 import { ScrollContent } from '../../components/layout/ScrollContent'
-import { formatCount, joinDetails } from '../../lib/format'
+import { pluralizeCount, joinDetails } from '../../lib/format'
 
 const STEPS = [
   'Add an endpoint here, and test it.',
@@ -25,7 +25,7 @@ export function ShortcutsGuideScreen(): ReactElement {
   return (
     <Screen
       title="Use with Shortcuts"
-      subtitle={formatCount(actions.length, 'action')}
+      subtitle={pluralizeCount(actions.length, 'action')}
       hasBackButton
     >
       <ScrollContent>

@@ -17,7 +17,7 @@ import {
   ShareIcon,
   UploadIcon,
 } from '../../components/icons'
-import { ListRow } from '../../components/layout/ListRow'
+import { ItemRow } from '../../components/layout/ItemRow'
 import { describeTransfer } from '../../components/transfers/transferText'
 import { useService } from '../../hooks/useService'
 import { useTransferActions } from '../../hooks/useTransfers'
@@ -35,7 +35,7 @@ export const TransferRow = memo(function TransferRow({
 
   if (isActiveTransfer(transfer)) {
     return (
-      <ListRow
+      <ItemRow
         {...texts}
         icon={request.direction === 'upload' ? UploadIcon : DownloadIcon}
         iconTone={status === 'running' ? 'accent' : 'muted'}
@@ -53,7 +53,7 @@ export const TransferRow = memo(function TransferRow({
   if (isRetryableTransfer(transfer)) {
     const explanation = error && (status === 'failed' ? formatError(error) : error.hint)
     return (
-      <ListRow
+      <ItemRow
         {...texts}
         icon={AlertIcon}
         iconTone={status === 'failed' ? 'danger' : 'muted'}
@@ -70,11 +70,11 @@ export const TransferRow = memo(function TransferRow({
             {explanation}
           </Text>
         )}
-      </ListRow>
+      </ItemRow>
     )
   }
   return (
-    <ListRow
+    <ItemRow
       {...texts}
       icon={CheckIcon}
       iconTone="ok"

@@ -4,14 +4,14 @@ import { recordContinuationToken } from '../pagination'
 import type { Provider } from '../providers'
 import { assertDeleted, assertEmptyResponse } from '../responseChecks'
 import type { Transport } from '../transport'
-import { escapeXml, XML_HEADERS, XML_NAMESPACE } from '../xml'
+import { escapeXmlText, XML_HEADERS, XML_NAMESPACE } from '../xml'
 
 type BucketCalls = Pick<ObjectStore, 'listBuckets' | 'headBucket' | 'createBucket' | 'deleteBucket'>
 
 function buildBucketConfiguration(provider: Provider, region: string): string | undefined {
   // AWS rejects us-east-1 as a constraint: it is the default.
   if (!provider.needsLocationConstraint || region === 'us-east-1') return undefined
-  const constraint = `<LocationConstraint>${escapeXml(region)}</LocationConstraint>`
+  const constraint = `<LocationConstraint>${escapeXmlText(region)}</LocationConstraint>`
   return `<CreateBucketConfiguration xmlns="${XML_NAMESPACE}">${constraint}</CreateBucketConfiguration>`
 }
 

@@ -2,7 +2,14 @@ import { hasErrorCode, NoriaError } from '../../lib/error'
 import type { ObjectStore } from '../objectStore'
 import { assertDeleted, requireUploadEtag } from '../responseChecks'
 import type { Transport } from '../transport'
-import { escapeXml, getChildText, parseRoot, requireRoot, XML_HEADERS, XML_NAMESPACE } from '../xml'
+import {
+  escapeXmlText,
+  getChildText,
+  parseRoot,
+  requireRoot,
+  XML_HEADERS,
+  XML_NAMESPACE,
+} from '../xml'
 
 type MultipartCalls = Pick<
   ObjectStore,
@@ -12,7 +19,7 @@ type MultipartCalls = Pick<
 function buildPartList(partEtags: string[]): string {
   const parts = partEtags.map(
     (etag, index) =>
-      `<Part><PartNumber>${index + 1}</PartNumber><ETag>"${escapeXml(etag)}"</ETag></Part>`,
+      `<Part><PartNumber>${index + 1}</PartNumber><ETag>"${escapeXmlText(etag)}"</ETag></Part>`,
   )
   return `<CompleteMultipartUpload xmlns="${XML_NAMESPACE}">${parts.join('')}</CompleteMultipartUpload>`
 }

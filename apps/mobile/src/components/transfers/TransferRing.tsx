@@ -8,7 +8,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS
 /** A full circle, drawn clockwise from the top. */
 const RING_PATH = 'M16 4a12 12 0 0 1 0 24a12 12 0 0 1 0-24'
 
-export function ProgressRing({ ratio }: { ratio: number }): ReactElement {
+export function TransferRing({ ratio }: { ratio: number }): ReactElement {
   const colors = useColors()
   return (
     <View

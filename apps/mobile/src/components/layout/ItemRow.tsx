@@ -20,7 +20,7 @@ type Props = Partial<Omit<TouchableProps, 'children'>> & {
   trailing?: ReactNode
 }
 
-export function ListRow({
+export function ItemRow({
   icon,
   iconTone,
   title,

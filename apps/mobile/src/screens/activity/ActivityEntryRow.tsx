@@ -3,12 +3,12 @@ import type { ActivityEntry } from '@noria/core/records/activity'
 import { memo, type ReactElement } from 'react'
 import { Text } from '../../components/controls/Text'
 import { AlertIcon, CheckIcon } from '../../components/icons'
-import { ListRow } from '../../components/layout/ListRow'
+import { ItemRow } from '../../components/layout/ItemRow'
 import { useOpenSheet } from '../../components/sheets/sheetContext'
 import { formatDate, formatDuration, joinDetails, joinLabel } from '../../lib/format'
-import { ActivityDetails, SOURCE_LABELS } from './ActivityDetails'
+import { ActivityDetails, SOURCE_NAMES } from './ActivityDetails'
 
-export const ActivityRow = memo(function ActivityRow({
+export const ActivityEntryRow = memo(function ActivityEntryRow({
   entry,
 }: {
   entry: ActivityEntry
@@ -18,12 +18,12 @@ export const ActivityRow = memo(function ActivityRow({
   const isSuccess = entry.result === 'success'
   const timeText = formatDate(entry.at, 'HH:mm')
   const context = joinDetails(
-    SOURCE_LABELS[entry.source],
+    SOURCE_NAMES[entry.source],
     formatDuration(entry.durationMs),
     entry.endpointName,
   )
   return (
-    <ListRow
+    <ItemRow
       label={joinLabel(title, entry.target, entry.errorMessage, context, timeText, entry.result)}
       icon={isSuccess ? CheckIcon : AlertIcon}
       iconTone={isSuccess ? 'ok' : 'danger'}
@@ -44,6 +44,6 @@ export const ActivityRow = memo(function ActivityRow({
       <Text variant="caption" tone="muted" numberOfLines={1}>
         {context}
       </Text>
-    </ListRow>
+    </ItemRow>
   )
 })

@@ -35,7 +35,7 @@ function SheetHandle(): ReactElement {
   return <View style={useStyles().handle} />
 }
 
-export function SheetFrame({
+export function SheetContainer({
   id,
   frame,
   title,
