@@ -14,7 +14,7 @@ test('a changed connection is untested again', async ({ app }) => {
   await app.tap('Home server')
   await app.getField('Region').fill('EU-WEST-1')
   await app.tap('Save')
-  await expect(app.getButton('Home server')).toHaveAccessibleName(/untested, eu-west-1/)
+  await expect(app.getButton('Home server')).toHaveAccessibleName(/eu-west-1, untested/)
 })
 
 test('a failed test of unsaved values leaves the saved status alone', async ({ app }) => {
@@ -24,7 +24,7 @@ test('a failed test of unsaved values leaves the saved status alone', async ({ a
   await expect(app.getText('failed')).toBeVisible()
   await app.tap('Back')
   await app.tapInSheet('Discard')
-  await expect(app.getButton('Home server')).toHaveAccessibleName(/, ok,/)
+  await expect(app.getButton('Home server')).toHaveAccessibleName(/ok$/)
 })
 
 test('a name that differs only in case is refused beside its field', async ({ app }) => {

@@ -57,18 +57,18 @@ export function EndpointCard({ endpoint }: { endpoint: Endpoint }): ReactElement
         label={joinLabel(
           name,
           getEndpointHost(endpoint),
+          region,
           lastTest,
           lastTestAt && formatDayAndTime(lastTestAt),
-          region,
         )}
         onPress={openEditor}
       >
         <EndpointHeading endpoint={endpoint} trailingIcon={ChevronIcon} />
         <View style={styles.footer}>
-          <TestStatusLabel lastTest={lastTest} lastTestAt={lastTestAt} />
           <Text variant="codeCaption" tone="muted">
             {region}
           </Text>
+          <TestStatusLabel lastTest={lastTest} lastTestAt={lastTestAt} />
         </View>
       </Touchable>
     </Swipeable>
