@@ -46,6 +46,12 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(getStoredText()).toBe('original')
   })
 
+  it('finds the refusal behind a reset that came before any progress event', async () => {
+    server.overrides.PutObject = () => DROP
+    server.overrides.ListObjects = () => buildError(403, 'SignatureDoesNotMatch')
+    expect(await uploadData('new')).toMatchObject({ code: 'credentials_rejected' })
+  })
+
   it('sends nothing after a short slice', async () => {
     phone.faults.slicesShort = true
     expect(await uploadData('new')).toMatchObject({ code: 'file_changed' })

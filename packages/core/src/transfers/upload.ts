@@ -48,9 +48,8 @@ async function uploadSinglePut(context: TransferContext, job: UploadJob): Promis
       })
     })
   } catch (error) {
-    if (!hasStartedSending) throw error
     if (hasErrorCode(error, 'connection_failed')) await throwHiddenRefusal(context, bucket)
-    throw annotateLostResponse(error)
+    throw hasStartedSending ? annotateLostResponse(error) : error
   }
   job.progress.setTransferredBytes(0, job.size)
 }
