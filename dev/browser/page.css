@@ -13,8 +13,8 @@
   width: 390px;
   height: min(844px, 100vh - 64px);
   overflow: clip;
-  border: 10px solid light-dark(#10181c, #2a343b);
-  border-radius: 36px;
+  box-shadow: 0 0 0 10px light-dark(#10181c, #2a343b);
+  border-radius: 24px;
 }
 /* A browser would scroll a sheet's clipped container to reach a field that is still sliding in. */
 .phone [role='dialog'] > div {
@@ -86,7 +86,7 @@
   .phone {
     width: 100%;
     height: 100%;
-    border: 0;
+    box-shadow: none;
     border-radius: 0;
   }
   .panel {

@@ -65,7 +65,7 @@ export function EndpointCard({ endpoint }: { endpoint: Endpoint }): ReactElement
       >
         <EndpointHeading endpoint={endpoint} trailingIcon={ChevronIcon} />
         <View style={styles.footer}>
-          <Text variant="codeCaption" tone="muted">
+          <Text variant="codeCaption" tone="muted" style={styles.region}>
             {region}
           </Text>
           <TestStatusLabel lastTest={lastTest} lastTestAt={lastTestAt} />
@@ -81,13 +81,14 @@ const useStyles = createStylesHook((colors) => ({
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: 12,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.hairline,
   },
+  region: { flexGrow: 1 },
   deleteAction: {
     minWidth: 88,
     alignItems: 'center',
