@@ -108,13 +108,15 @@ export function describeStoreContract(title, createApp) {
     })
 
     it('rejects a wrong secret', async () => {
-      const stranger = await createApp({ secretKey: 'wrong' })
-      expect((await stranger.runAction('listBuckets')).message).toMatch(/^Credentials rejected/)
+      const unauthorizedApp = await createApp({ secretKey: 'wrong' })
+      expect((await unauthorizedApp.runAction('listBuckets')).message).toMatch(
+        /^Credentials rejected/,
+      )
     })
 
     it('rejects a wrong secret while a large body is being sent', async () => {
-      const stranger = await createApp({ secretKey: 'wrong' })
-      const reply = await stranger.runAction('uploadFile', {
+      const unauthorizedApp = await createApp({ secretKey: 'wrong' })
+      const reply = await unauthorizedApp.runAction('uploadFile', {
         bucket,
         key: 'data',
         file: writeTestFile(5 * MIB),
@@ -123,8 +125,10 @@ export function describeStoreContract(title, createApp) {
     })
 
     it('rejects an unknown access key', async () => {
-      const stranger = await createApp({ accessKeyId: `GK${'0'.repeat(24)}` })
-      expect((await stranger.runAction('listBuckets')).message).toMatch(/^Credentials rejected/)
+      const unauthorizedApp = await createApp({ accessKeyId: `GK${'0'.repeat(24)}` })
+      expect((await unauthorizedApp.runAction('listBuckets')).message).toMatch(
+        /^Credentials rejected/,
+      )
     })
   })
 }

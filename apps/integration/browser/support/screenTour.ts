@@ -108,7 +108,7 @@ async function tourFiles(app, visit) {
   await visit('file-details', 'public-read')
   await app.tap('Back')
   await app.tap('More')
-  await visit('sheet-folder-menu', 'Select files')
+  await visit('sheet-directory-menu', 'Select files')
   await app.tapInSheet('Select files')
   await app.page.getByRole('checkbox', { name: 'Birthday.mov' }).click()
   await visit('files-selection', '1 selected')

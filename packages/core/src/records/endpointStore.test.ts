@@ -23,7 +23,7 @@ beforeEach(async () => {
 })
 
 /** A store whose writes all fail after the first `writeCount`, as if the app had been killed there. */
-function createDyingStore(writeCount) {
+function createFailingStore(writeCount) {
   let remainingWrites = writeCount
   const limitWrites =
     (write) =>
@@ -51,7 +51,7 @@ it.each([0, 1, 2, 3, 4, 5])(
   'has one matching key pair after a save that stops at write %d',
   async (writeCount) => {
     const [save] = await Promise.allSettled([
-      createDyingStore(writeCount).saveEndpoint(ROTATED_FORM, { endpointId }),
+      createFailingStore(writeCount).saveEndpoint(ROTATED_FORM, { endpointId }),
     ])
     const expectedForm = save.status === 'fulfilled' ? ROTATED_FORM : FORM
     expect(await (await restartStore()).getEndpointWithSecret(endpointId)).toMatchObject(
@@ -64,7 +64,7 @@ it.each([0, 1, 2, 3, 4, 5])(
 it.each([0, 1, 2, 3])(
   'has both or neither of endpoint and secret after a delete that stops at write %d',
   async (writeCount) => {
-    await Promise.allSettled([createDyingStore(writeCount).deleteEndpoint(endpointId)])
+    await Promise.allSettled([createFailingStore(writeCount).deleteEndpoint(endpointId)])
     const endpoints = await (await restartStore()).listEndpoints()
     expect([endpoints.length, secretByRef.size]).toEqual(writeCount === 0 ? [1, 1] : [0, 0])
   },

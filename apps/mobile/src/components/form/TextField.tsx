@@ -19,14 +19,14 @@ type Props<Values extends FieldValues, Output> = TextInputProps & {
   name: FieldPath<Values>
   label: string
   /** Ordinary words, which get capitals and autocorrect. Other fields are typed verbatim. */
-  isProse?: boolean
+  isFreeText?: boolean
   trailing?: ReactNode
 }
 
 export function TextField<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactElement {
-  const { control, name, label, isProse, trailing, onChangeText, ...inputProps } = props
+  const { control, name, label, isFreeText, trailing, onChangeText, ...inputProps } = props
   const styles = useStyles()
   const colors = useColors()
   const [isFocused, setIsFocused] = useState(false)
@@ -57,8 +57,8 @@ export function TextField<Values extends FieldValues, Output>(
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
-          style={[styles.input, (isProse || !value) && styles.proseInput]}
-          {...(isProse ? {} : VERBATIM_INPUT_PROPS)}
+          style={[styles.input, (isFreeText || !value) && styles.freeTextInput]}
+          {...(isFreeText ? {} : VERBATIM_INPUT_PROPS)}
           {...inputProps}
         />
         {error && (
@@ -87,6 +87,6 @@ const useStyles = createStylesHook((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  proseInput: { fontFamily: TEXT_STYLES.body.fontFamily, fontSize: 15 },
+  freeTextInput: { fontFamily: TEXT_STYLES.body.fontFamily, fontSize: 15 },
   error: { marginTop: -6, paddingBottom: 10 },
 }))

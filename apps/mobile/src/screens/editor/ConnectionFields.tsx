@@ -58,7 +58,7 @@ export function ConnectionFields({
           name="name"
           label="Name"
           placeholder="Shown in Shortcuts"
-          isProse
+          isFreeText
           {...getNextFieldProps('url')}
         />
         <TextField
