@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs'
-import { delimiter, join } from 'node:path'
+import { findProgram } from './findProgram'
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 const MACOS_PATHS = [
@@ -8,11 +8,10 @@ const MACOS_PATHS = [
 ]
 
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(delimiter)
-  const candidates = PROGRAM_NAMES.flatMap((name) =>
-    directories.map((directory) => join(directory, name)),
-  )
-  const path = process.env.CHROMIUM_PATH ?? [...candidates, ...MACOS_PATHS].find(existsSync)
+  const path =
+    process.env.CHROMIUM_PATH ??
+    PROGRAM_NAMES.map(findProgram).find(Boolean) ??
+    MACOS_PATHS.find(existsSync)
   if (!path) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.')
   return path
 }

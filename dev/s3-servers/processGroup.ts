@@ -1,10 +1,11 @@
 import { execFile, spawn } from 'node:child_process'
-import { existsSync, mkdtempSync, openSync, readFileSync } from 'node:fs'
+import { mkdtempSync, openSync, readFileSync } from 'node:fs'
 import { rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
-import { delimiter, join } from 'node:path'
+import { join } from 'node:path'
 import { setTimeout } from 'node:timers/promises'
 import { promisify } from 'node:util'
+import { findProgram } from '../node/findProgram'
 
 const STARTUP_TIMEOUT_MS = 90_000
 
@@ -23,8 +24,7 @@ export type ProcessGroup = {
 }
 
 export function requireProgram(command: string): void {
-  const directories = (process.env.PATH ?? '').split(delimiter)
-  if (directories.some((directory) => existsSync(join(directory, command)))) return
+  if (findProgram(command)) return
   throw new Error(`${command} is not on PATH. docs/development.md lists where to get it.`)
 }
 

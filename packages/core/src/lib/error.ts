@@ -33,6 +33,11 @@ export function replaceHint(error: unknown, hint: string): NoriaError {
   return new NoriaError(code, { hint, region, cause: error })
 }
 
+export function prependHint(error: unknown, sentence: string): NoriaError {
+  const { hint } = toNoriaError(error)
+  return replaceHint(error, hint ? `${sentence} ${hint}` : sentence)
+}
+
 /** Joins the message and the hint into one line. */
 export function formatError({ message, hint }: ErrorText): string {
   return hint ? `${message}. ${hint}` : message

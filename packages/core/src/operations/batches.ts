@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import type { SourceFile } from '../adapters/fileSystem'
-import { replaceHint, toNoriaError } from '../lib/error'
+import { prependHint } from '../lib/error'
 import { sanitizeFileName } from '../lib/fileNames'
 import { mapConcurrently } from '../lib/mapConcurrently'
 import { keySchema } from '../s3/names'
@@ -47,7 +47,7 @@ export function planUploads(
   prefix: string,
   files: SourceFile[],
 ): Promise<PlannedUpload[]> {
-  const keys = files.map((file) => prefix + sanitizeFileName(file.name))
+  const targets = files.map((file) => ({ file, key: prefix + sanitizeFileName(file.name) }))
   const unfinishedKeys = service.transfers
     .getTransfers()
     .filter(isActiveTransfer)
@@ -55,13 +55,13 @@ export function planUploads(
     .map(({ request }) => request.key)
 
   return mapConcurrently(
-    files,
+    targets,
     BATCH_OPTIONS,
-    async (file, index, signal): Promise<PlannedUpload> => {
-      const key = prefix + sanitizeFileName(file.name)
+    async ({ file, key }, index, signal): Promise<PlannedUpload> => {
       const uniqueKey = service.generateUniqueKey(prefix, file.name)
       // Two chosen files with one name must not replace each other.
-      if (keys.indexOf(key) < index) return { file, key: uniqueKey, uniqueKey, existence: 'absent' }
+      const isDuplicate = targets.findIndex((target) => target.key === key) < index
+      if (isDuplicate) return { file, key: uniqueKey, uniqueKey, existence: 'absent' }
       if (unfinishedKeys.includes(key)) return { file, key, uniqueKey, existence: 'present' }
       const { existence } = await service.runOperation(
         'getFileHead',
@@ -87,10 +87,6 @@ export async function deleteFiles(
     })
   } catch (error) {
     if (keys.length === 1) throw error
-    const { hint = '' } = toNoriaError(error)
-    throw replaceHint(
-      error,
-      `${deletedCount} of ${keys.length} files were deleted. ${hint}`.trimEnd(),
-    )
+    throw prependHint(error, `${deletedCount} of ${keys.length} files were deleted.`)
   }
 }

@@ -1,6 +1,7 @@
-import { hasErrorCode, type NoriaError, toNoriaError } from '../lib/error'
+import { type NoriaError, toNoriaError } from '../lib/error'
 import { type EndpointDraft, hasSameConnection, type TestStatus } from '../records/endpoint'
 import type { Service } from '../service'
+import { listAccessibleBuckets } from './accessibleBuckets'
 
 type TestOutcome =
   | { kind: 'listedBuckets'; bucketCount: number }
@@ -18,10 +19,7 @@ async function probeEndpoint(
   const options = { endpointId, draft }
   const bucket = draft.buckets[0]?.name
   try {
-    const buckets = await runOperation('listBuckets', {}, options).catch((error: unknown) => {
-      if (bucket !== undefined && hasErrorCode(error, 'access_denied')) return []
-      throw error
-    })
+    const buckets = await listAccessibleBuckets(runOperation, draft, options)
     if (buckets.length > 0 || bucket === undefined)
       return { kind: 'listedBuckets', bucketCount: buckets.length }
     await runOperation('listFiles', { bucket, max: 1 }, options)

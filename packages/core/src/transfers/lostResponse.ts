@@ -1,4 +1,4 @@
-import { type NoriaError, replaceHint, toNoriaError } from '../lib/error'
+import { type NoriaError, prependHint, toNoriaError } from '../lib/error'
 import type { ErrorCode } from '../lib/errorMessages'
 
 const UNKNOWN_OUTCOME_CODES: ErrorCode[] = [
@@ -14,5 +14,5 @@ const UNKNOWN_OUTCOME_CODES: ErrorCode[] = [
 export function annotateLostResponse(cause: unknown): NoriaError {
   const error = toNoriaError(cause)
   if (!UNKNOWN_OUTCOME_CODES.includes(error.code)) return error
-  return replaceHint(error, `The upload may have completed. ${error.hint ?? ''}`.trimEnd())
+  return prependHint(error, 'The upload may have completed.')
 }

@@ -1,4 +1,5 @@
-import { hasErrorCode, type NoriaError } from '@noria/core/lib/error'
+import type { NoriaError } from '@noria/core/lib/error'
+import { listAccessibleBuckets } from '@noria/core/operations/accessibleBuckets'
 import type { OperationRunner } from '@noria/core/operations/runner'
 import type { Endpoint } from '@noria/core/records/endpoint'
 import type { Bucket } from '@noria/core/s3/objectStore'
@@ -8,12 +9,7 @@ import { useService } from '../../hooks/useService'
 
 /** The buckets that the key can list, together with those that the endpoint names. */
 async function loadBuckets(runOperation: OperationRunner, endpoint: Endpoint): Promise<Bucket[]> {
-  const listed = await runOperation('listBuckets', {}, { endpointId: endpoint.id }).catch(
-    (error: unknown): Bucket[] => {
-      if (endpoint.buckets.length > 0 && hasErrorCode(error, 'access_denied')) return []
-      throw error
-    },
-  )
+  const listed = await listAccessibleBuckets(runOperation, endpoint, { endpointId: endpoint.id })
   const unlisted = endpoint.buckets.filter(
     ({ name }) => !listed.some((bucket) => bucket.name === name),
   )
